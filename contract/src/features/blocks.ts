@@ -1,0 +1,3 @@
+import type { EndpointGroup } from '../core/endpoint';
+
+export const blockEndpoints = {} satisfies EndpointGroup;
