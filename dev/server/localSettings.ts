@@ -1,0 +1,16 @@
+import { defaultSettings, type Settings } from '@pov/server';
+import { getCountries } from 'libphonenumber-js';
+
+/** Every local client shares the loopback address, and no text message costs anything. */
+export function createLocalSettings(secret: string, publicUrl: string): Settings {
+  return {
+    ...defaultSettings,
+    secret,
+    publicUrl,
+    smsCountries: ['US', ...getCountries()],
+    signInLimits: { ...defaultSettings.signInLimits, perClientAddressPerHour: 50_000 },
+    operatorName: 'Example Operator',
+    operatorEmail: 'support@example.com',
+    logLevel: 'warn',
+  };
+}

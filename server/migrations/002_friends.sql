@@ -1,0 +1,23 @@
+create table friendships (
+  -- The requester.
+  user_a uuid not null references users on delete cascade,
+  user_b uuid not null references users on delete cascade,
+  state text not null default 'requested' check (state in ('requested', 'accepted')),
+  created_at timestamptz not null default now(),
+  primary key (user_a, user_b),
+  check (user_a <> user_b)
+);
+create index on friendships (user_b, user_a);
+create unique index on friendships (least(user_a, user_b), greatest(user_a, user_b));
+
+create table blocks (
+  blocker_id uuid not null references users on delete cascade,
+  blocked_id uuid not null references users on delete cascade,
+  created_at timestamptz not null default now(),
+  primary key (blocker_id, blocked_id),
+  check (blocker_id <> blocked_id)
+);
+create index on blocks (blocked_id, blocker_id);
+
+alter table friendships enable row level security;
+alter table blocks enable row level security;

@@ -1,0 +1,43 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+
+export const schemaName = 'app';
+
+const connectTimeoutMs = 5000;
+/** Compiling a plan takes longer than any query here takes to run. */
+const sessionOptions = `-c search_path=${schemaName},pg_temp -c timezone=UTC -c jit=off`;
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+/** Rows arrive in the types that the contract declares. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+
+export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
+  const config = parseIntoClientConfig(databaseUrl);
+  return {
+    ...config,
+    // As in psql. pg itself reads only `USER`, which services and containers leave unset.
+    user: config.user || process.env.PGUSER || userInfo().username,
+    options: `${config.options ?? ''} ${sessionOptions}`,
+    connectionTimeoutMillis: connectTimeoutMs,
+    keepAlive: true,
+    types,
+  };
+}
+
+export function createPool(
+  databaseUrl: string,
+  size: number,
+  reportError: (error: unknown) => void,
+): pg.Pool {
+  const pool = new pg.Pool({ ...parseDatabaseUrl(databaseUrl), max: size });
+  // Without both listeners, a lost connection ends the process.
+  pool.on('error', reportError);
+  pool.on('connect', (client) => client.on('error', reportError));
+  return pool;
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { createFeedRoutes } from './routes';
+
+export const feedFeature: Feature = { createRoutes: createFeedRoutes };

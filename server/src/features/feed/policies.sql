@@ -1,0 +1,1 @@
+grant execute on function list_feed to app_request;

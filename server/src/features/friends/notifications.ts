@@ -1,0 +1,3 @@
+import type { NotificationTemplates } from '../notifications/template';
+
+export const friendNotifications: NotificationTemplates = {};

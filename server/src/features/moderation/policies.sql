@@ -1,0 +1,1 @@
+grant execute on function is_moderator, review_photo to app_request;

@@ -1,0 +1,61 @@
+-- Writes one notification for each of `p_user_ids` who may see its actor and is in its ask's audience.
+create function notify_users(
+  p_user_ids uuid[], p_type text, p_actor_id uuid default null, p_ask_id uuid default null,
+  p_circle_id uuid default null, p_data jsonb default '{}'
+) returns void language plpgsql as $$
+declare
+  ask asks;
+  recipient_ids uuid[];
+begin
+  select * into ask from asks where id = p_ask_id;
+  recipient_ids := array(
+    select recipient_id from unnest(p_user_ids) recipient_id
+    where (p_actor_id is null or is_person_visible(recipient_id, p_actor_id))
+      and (p_ask_id is null or recipient_id = ask.owner_id or is_in_ask_audience(recipient_id, ask)));
+
+  insert into notifications (user_id, type, actor_id, ask_id, circle_id, data)
+  select unnest(recipient_ids), p_type, p_actor_id, p_ask_id, p_circle_id, p_data;
+
+  perform publish_change('user_' || unnest(recipient_ids), 'notifications');
+end $$;
+
+create function notify_vote_milestone(p_ask asks) returns void language plpgsql as $$
+declare
+  vote_count integer := p_ask.count_yes + p_ask.count_no + p_ask.count_a + p_ask.count_b;
+begin
+  if vote_count not in (1, 5, 10, 25, 50, 100, 250, 500) and vote_count % 1000 <> 0 then
+    return;
+  end if;
+  -- A count falls when a voter's account is deleted, and can reach a milestone again.
+  if not exists (
+    select from notifications
+    where ask_id = p_ask.id and type = 'milestone' and (data -> 'voteCount')::integer = vote_count
+  ) then
+    perform notify_users(
+      array[p_ask.owner_id], 'milestone', p_ask_id => p_ask.id,
+      p_data => jsonb_build_object('voteCount', vote_count));
+  end if;
+end $$;
+
+create function mark_notifications_read(p_newest_id uuid) returns void
+language sql security definer set search_path from current as $$
+  update notifications set is_read = true
+  where user_id = current_user_id() and not is_read
+    and position <= (
+      select position from notifications where id = p_newest_id and user_id = current_user_id());
+
+  select publish_change('user_' || current_user_id(), 'notifications');
+$$;
+
+-- Both null where quiet hours are off. A teen's are fixed.
+create function get_quiet_hours(p_user users, out starts_at time, out ends_at time)
+language plpgsql stable as $$
+begin
+  if is_teen(p_user.birth_date, p_user.time_zone) then
+    starts_at := '22:00';
+    ends_at := '07:00';
+  else
+    starts_at := p_user.quiet_start;
+    ends_at := p_user.quiet_end;
+  end if;
+end $$;

@@ -1,0 +1,43 @@
+import { createApiError, hasErrorCode, photoSizes } from '@pov/contract';
+import sql from 'sql-template-tag';
+import type { Services } from '../../feature';
+import { defineManualRoute, type Route } from '../../http/defineRoute';
+import { buildStoreKey } from './addresses';
+import { encodePhoto } from './encodePhoto';
+
+export function createPhotoRoutes({ database, ports, signer }: Services): Route[] {
+  return [
+    defineManualRoute('uploadPhoto', async ({ input, runTransaction }) => {
+      // Refuses a revoked session before any time is spent on decoding.
+      await runTransaction(() => Promise.resolve());
+      const { width, height, files } = await encodePhoto(input);
+
+      // The row comes first, so that the store never holds a file that no purge would find.
+      const id = await runTransaction((db) =>
+        db.queryValue<string>(sql`select begin_photo_upload(${width}, ${height})`),
+      );
+      await Promise.all(
+        photoSizes.map((size) => ports.photoStore.putPhoto(buildStoreKey(id, size), files[size])),
+      );
+      await runTransaction((db) => db.execute(sql`select finish_photo_upload(${id})`));
+      return { id };
+    }),
+
+    defineManualRoute('getPhoto', async ({ input: { photoId, grant, size = 'full' }, reply }) => {
+      const claims = signer.photoGrants.verifyToken(grant);
+      if (claims?.photoId !== photoId) throw createApiError('not_found');
+      await database
+        .runRequest(claims, 'account', (db) =>
+          db.queryRow(sql`select id from photos where id = ${photoId}`),
+        )
+        .catch((error: unknown) => {
+          throw hasErrorCode(error, 'signed_out') ? createApiError('not_found') : error;
+        });
+
+      const bytes = await ports.photoStore.getPhoto(buildStoreKey(photoId, size));
+      if (!bytes) throw createApiError('not_found');
+      reply.type('image/jpeg').header('cache-control', 'private, max-age=86400, immutable');
+      return bytes;
+    }),
+  ];
+}

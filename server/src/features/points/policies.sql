@@ -1,0 +1,4 @@
+create policy own_row on balances for select using (user_id = current_user_id());
+create policy own_rows on point_transactions for select using (user_id = current_user_id());
+
+grant select on balances, point_transactions to app_request;

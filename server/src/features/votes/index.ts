@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { createVoteRoutes } from './routes';
+
+export const votesFeature: Feature = { createRoutes: createVoteRoutes };

@@ -1,0 +1,34 @@
+import helmet from '@fastify/helmet';
+import { limits, serverTimeHeader } from '@pov/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+/** Long enough to upload a photo on a weak signal. */
+const requestTimeoutMs = 120_000;
+
+export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
+  const server = Fastify({
+    bodyLimit: limits.jsonBytes,
+    requestTimeout: requestTimeoutMs,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    logger: {
+      level: settings.logLevel,
+      serializers: {
+        // The route's pattern, since a URL can hold a username or a photo grant.
+        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
+        // A driver's error has further fields that can quote a row or a recipient.
+        err: ({ name, message, stack = '', code }) => ({ type: name, message, stack, code }),
+      },
+    },
+  });
+  server.removeContentTypeParser('text/plain');
+  server.addHook('onSend', (_request, reply, payload, done) => {
+    reply.header(serverTimeHeader, Date.now());
+    done(null, payload);
+  });
+  await server.register(helmet, {
+    // TLS ends at the operator's proxy, so the pages also work where the origin is plain HTTP.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  return server;
+}

@@ -1,0 +1,26 @@
+import { createApiError, hasRequestBody, type Endpoint } from '@pov/contract';
+import { isPlainObject, isPrimitive, pick } from 'es-toolkit';
+import type { FastifyRequest } from 'fastify';
+
+/** No input nests deeper than a list of primitives, and yup's casts throw on some objects. */
+function isFlatValue(value: unknown): boolean {
+  return Array.isArray(value) ? value.every(isPrimitive) : isPrimitive(value);
+}
+
+export function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown {
+  const schema = endpoint.input;
+  if (!schema) return undefined;
+  if (schema === 'image') return request.body ?? Buffer.alloc(0);
+
+  const payload = (hasRequestBody(endpoint) ? request.body : request.query) ?? {};
+  if (hasRequestBody(endpoint) && !isPlainObject(payload)) {
+    throw createApiError('invalid_input', { message: 'The request body must be a JSON object.' });
+  }
+
+  const allFields: Record<string, unknown> = { ...payload, ...(request.params as object) };
+  const fields = pick(allFields, Object.keys(schema.fields));
+  const nestedName = Object.keys(fields).find((name) => !isFlatValue(fields[name]));
+  if (nestedName)
+    throw createApiError('invalid_input', { message: `${nestedName} has the wrong type.` });
+  return schema.validateSync(fields);
+}

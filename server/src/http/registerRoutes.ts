@@ -1,0 +1,90 @@
+import {
+  endpoints,
+  hasRequestBody,
+  limits,
+  type Endpoint,
+  type EndpointName,
+  type RateLimit,
+} from '@pov/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import sql from 'sql-template-tag';
+import type { Database, Queries, Session } from '../db/createDatabase';
+import { readBearerSession, type Signer } from './createSigner';
+import type { Route } from './defineRoute';
+import { parseInput } from './parseInput';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null;
+  }
+  interface FastifyContextConfig {
+    endpointName?: EndpointName;
+  }
+}
+
+interface RouteDependencies {
+  database: Database;
+  signer: Signer;
+}
+
+function registerRoute(
+  scope: FastifyInstance,
+  route: Route,
+  { database, signer }: RouteDependencies,
+): void {
+  const endpoint: Endpoint = endpoints[route.name];
+
+  // Commits by itself, so that a refused request still counts.
+  async function consumeRateLimit(request: FastifyRequest, limit: RateLimit): Promise<void> {
+    const key = signer.computeKey(route.name, request.session?.userId ?? request.ip);
+    await database.system.execute(
+      sql`select consume_rate_limit(${key}, ${limit.maxCount}, ${limit.windowSeconds})`,
+    );
+  }
+
+  scope.route({
+    method: endpoint.method,
+    url: `/api${endpoint.path}`,
+    config: { endpointName: route.name },
+    bodyLimit: endpoint.input === 'image' ? limits.photoBytes : limits.jsonBytes,
+    // Runs before the body is read.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (endpoint.access !== 'public') {
+        request.session = readBearerSession(signer, request.headers.authorization);
+      }
+      if (endpoint.rateLimit) await consumeRateLimit(request, endpoint.rateLimit);
+    },
+    async handler(request, reply) {
+      const { session } = request;
+      const runTransaction = <Result>(callback: (db: Queries) => Promise<Result>) =>
+        database.runRequest(session, endpoint.access, callback);
+      const input = parseInput(endpoint, request);
+      const context = { input, session, clientAddress: request.ip, reply, runTransaction };
+      const output = await route.handleRequest(context as never);
+      return endpoint.output ? output : reply.code(204).send();
+    },
+  });
+}
+
+export async function registerRoutes(
+  server: FastifyInstance,
+  routes: Route[],
+  dependencies: RouteDependencies,
+): Promise<void> {
+  server.decorateRequest('session', null);
+  for (const route of routes) {
+    await server.register((scope, _options, done) => {
+      const endpoint: Endpoint = endpoints[route.name];
+      // An image is judged by its bytes, and a request without input may have any empty body.
+      if (!hasRequestBody(endpoint) || typeof endpoint.input !== 'object') {
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
+          onParsed(null, body),
+        );
+      }
+      registerRoute(scope, route, dependencies);
+      done();
+    });
+  }
+}

@@ -1,0 +1,48 @@
+import websocket from '@fastify/websocket';
+import { limits, livePath } from '@pov/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../db/createDatabase';
+import type { Signer } from '../http/createSigner';
+import { Hub } from './Hub';
+import { closeCodes, serveSocket } from './serveSocket';
+import { SignalListener } from './signals';
+import { createTopicGuard, type TopicRules } from './topicRules';
+
+interface LiveChannelOptions {
+  databaseUrl: string;
+  database: Database;
+  signer: Signer;
+  topicRules: TopicRules;
+  reportError: (error: unknown) => void;
+}
+
+export async function registerLiveChannel(
+  server: FastifyInstance,
+  options: LiveChannelOptions,
+): Promise<void> {
+  const { databaseUrl, database, signer, topicRules, reportError } = options;
+  await server.register(websocket, { options: { maxPayload: limits.socketFrameBytes } });
+
+  // A missed signal may have ended someone's access. Clients reconnect, are checked and catch up.
+  function closeAllSockets(): void {
+    for (const socket of server.websocketServer.clients) socket.close(closeCodes.reconnect);
+  }
+
+  const hub = new Hub(database.system, createTopicGuard(database.system, topicRules), (error) => {
+    reportError(error);
+    closeAllSockets();
+  });
+  const listener = new SignalListener({
+    databaseUrl,
+    onSignal: (signal) => hub.enqueueSignal(signal),
+    onConnectionLost: closeAllSockets,
+    reportError,
+  });
+  await listener.start();
+  server.addHook('preClose', () => listener.stop());
+
+  server.get(livePath, { websocket: true }, (socket) => {
+    if (listener.isListening) serveSocket(socket, hub, signer, reportError);
+    else socket.close(closeCodes.reconnect);
+  });
+}

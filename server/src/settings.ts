@@ -1,0 +1,35 @@
+export interface SignInLimits {
+  perContactPerHour: number;
+  perContactPerDay: number;
+  perClientAddressPerHour: number;
+  /** Across all contacts, which bounds the bill for SMS. */
+  totalPerDay: number;
+}
+
+export interface Settings {
+  /** Signs session tokens and photo addresses, and keys stored hashes. */
+  secret: string;
+  /** The origin at which users reach the server, without a trailing slash. */
+  publicUrl: string;
+  /** ISO 3166 codes. A national number that comes without a country is read in the first. */
+  smsCountries: string[];
+  signInLimits: SignInLimits;
+  operatorName: string;
+  operatorEmail: string;
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  databasePoolSize: number;
+  logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
+}
+
+export const defaultSettings = {
+  signInLimits: {
+    perContactPerHour: 6,
+    perContactPerDay: 15,
+    perClientAddressPerHour: 100,
+    totalPerDay: 50_000,
+  },
+  trustedProxies: [],
+  databasePoolSize: 10,
+  logLevel: 'info',
+} satisfies Partial<Settings>;

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { migrateDatabase } from '@pov/server';
+import { createDatabase, dropDatabase } from '../../dev/server/databases';
+
+/** Migrates once per run. Each test server then clones the result. */
+export default async function createTemplateDatabase() {
+  if (process.env.TEST_TEMPLATE_DATABASE) return undefined;
+  const name = `pov_template_${randomUUID().slice(0, 8)}`;
+  await migrateDatabase(await createDatabase(name)).catch(async (error) => {
+    await dropDatabase(name);
+    throw error;
+  });
+  process.env.TEST_TEMPLATE_DATABASE = name;
+  return () => dropDatabase(name);
+}
