@@ -1,3 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // @formatjs/intl-pluralrules ships static blocks, which the preset does not transform.
+  plugins: ['@babel/plugin-transform-class-static-block'],
 };

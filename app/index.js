@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { device } from './native/device';
+import { serverUrl } from './native/serverUrl';
+import { App } from './src/App';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(appName, () => () => createElement(App, { device, serverUrl }));

@@ -12,6 +12,7 @@ import {
   timestampField,
 } from '../core/fields';
 import { limits } from '../limits';
+import { formatCount } from '../text/plurals';
 import { profileSchema } from './accounts';
 
 export const durationMinutes = {
@@ -40,6 +41,12 @@ export const voteLabels: Record<Choice, string> = {
   b: 'B',
 };
 export const decisionLabels: Record<Choice, string> = { yes: 'Yes', no: 'No', a: 'A', b: 'B' };
+
+export function describeVoteOutcome(isMatch: boolean): string {
+  return isMatch
+    ? `Your vote matched: +${formatCount(limits.correctCallPoints, 'point')}.`
+    : "Your vote didn't match this time.";
+}
 
 export const questionField = createTextField({
   label: 'Your question',

@@ -9,7 +9,6 @@ import { friendsFeature } from './friends';
 import { moderationFeature } from './moderation';
 import { monitoringFeature } from './monitoring';
 import { notificationsFeature } from './notifications';
-import { pagesFeature } from './pages';
 import { photosFeature } from './photos';
 import { pointsFeature } from './points';
 import { privacyFeature } from './privacy';
@@ -33,6 +32,5 @@ export const features: Feature[] = [
   notificationsFeature,
   moderationFeature,
   privacyFeature,
-  pagesFeature,
   monitoringFeature,
 ];

@@ -1,8 +1,7 @@
 import {
   decisionLabels,
   describeModerationReason,
-  formatCount,
-  limits,
+  describeVoteOutcome,
   type Choice,
 } from '@pov/contract';
 import { quoteQuestion, type NotificationTemplates } from '../notifications/template';
@@ -10,12 +9,9 @@ import { quoteQuestion, type NotificationTemplates } from '../notifications/temp
 export const askNotifications: NotificationTemplates = {
   decision: (notification) => {
     const { decision, isMatch } = notification.data as { decision: Choice; isMatch: boolean };
-    const outcome = isMatch
-      ? `Your vote matched: +${formatCount(limits.correctCallPoints, 'point')}.`
-      : "Your vote didn't match this time.";
     return {
       title: `${notification.actor?.displayName} chose ${decisionLabels[decision]}`,
-      body: `${quoteQuestion(notification)} ${outcome}`,
+      body: `${quoteQuestion(notification)} ${describeVoteOutcome(isMatch)}`,
     };
   },
   ask_closed: (notification) => ({

@@ -1,0 +1,10 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from '../src/device/network';
+
+export const network: Network = {
+  // React Native reports upload progress through XMLHttpRequest alone.
+  httpAdapter: 'xhr',
+  createSocket: (url) => new WebSocket(url),
+  addConnectionListener: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+};

@@ -1,0 +1,30 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { Layer } from './navigation/Layer';
+import { activeTabAtom } from './navigation/navigation';
+import { screens } from './screens';
+import { TabBar } from './TabBar';
+import { Column } from './ui/layout';
+
+/** A tab is mounted when it is first opened, and then keeps its state. */
+export function MainTabs() {
+  const activeTab = useAtomValue(activeTabAtom);
+  const [openedTabs, setOpenedTabs] = useState([activeTab]);
+  if (!openedTabs.includes(activeTab)) setOpenedTabs([...openedTabs, activeTab]);
+
+  return (
+    <Column fills>
+      <Column fills>
+        {openedTabs.map((name) => {
+          const TabScreen = screens[name];
+          return (
+            <Layer key={name} isActive={name === activeTab}>
+              <TabScreen />
+            </Layer>
+          );
+        })}
+      </Column>
+      <TabBar />
+    </Column>
+  );
+}

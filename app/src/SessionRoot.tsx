@@ -1,0 +1,29 @@
+import { Provider as AtomProvider } from 'jotai';
+import { AccountRoot } from './AccountRoot';
+import { ApiProvider } from './api/ApiProvider';
+import { LiveProvider } from './api/live';
+import { useSession } from './api/session';
+import { SignInFlow } from './features/accounts/SignInFlow';
+import { CrashBoundary } from './features/monitoring/CrashBoundary';
+import { ToastHost } from './ui/Toast';
+
+/** Each session gets atoms and a cache of its own, so nothing carries over to the next account. */
+export function SessionRoot({ serverUrl }: { serverUrl: string }) {
+  const { session } = useSession();
+  return (
+    <AtomProvider key={session?.token}>
+      <ApiProvider serverUrl={serverUrl}>
+        <CrashBoundary>
+          {session ? (
+            <LiveProvider session={session}>
+              <AccountRoot />
+            </LiveProvider>
+          ) : (
+            <SignInFlow />
+          )}
+        </CrashBoundary>
+        <ToastHost />
+      </ApiProvider>
+    </AtomProvider>
+  );
+}

@@ -1,0 +1,8 @@
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+export interface Locator {
+  getCoarseLocation(): Promise<Coordinates>;
+}

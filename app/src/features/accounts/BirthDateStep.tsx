@@ -1,0 +1,79 @@
+import { birthDateField } from '@pov/contract';
+import { useState } from 'react';
+import { Screen, ScrollBody } from '../../navigation/Screen';
+import { Button } from '../../ui/Button';
+import { useShowConfirmation } from '../../ui/dialogs';
+import { ErrorText } from '../../ui/ErrorText';
+import { getValidationMessage } from '../../ui/getValidationMessage';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useSignOut } from './useSignOut';
+
+const dateFields = [
+  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
+  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
+  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+] as const;
+
+const longDateFormat = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+
+/** Says nothing of an age limit, so that it suggests no answer. */
+export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) => void }) {
+  const showConfirmation = useShowConfirmation();
+  const confirmSignOut = useSignOut();
+  const [parts, setParts] = useState({ day: '', month: '', year: '' });
+  const [error, setError] = useState<string | null>(null);
+
+  function submitDate(): void {
+    const typedParts = [parts.year, parts.month, parts.day].map((part) =>
+      part.normalize('NFKC').trim(),
+    );
+    const birthDate = typedParts.map((part) => part.padStart(2, '0')).join('-');
+    const isComplete = typedParts.every(Boolean) && typedParts[0]?.length === 4;
+    const message = isComplete
+      ? getValidationMessage(birthDateField, birthDate)
+      : 'Enter the day, the month and all four digits of the year.';
+    setError(message);
+    if (message) return;
+    showConfirmation({
+      title: longDateFormat.format(new Date(birthDate)),
+      message: "Is this your birth date? You can't change it later.",
+      confirmLabel: "Yes, that's right",
+      cancelLabel: 'Change it',
+      onConfirm: () => onConfirm(birthDate),
+    });
+  }
+
+  return (
+    <Screen
+      title="Step 1 of 2"
+      onBack={confirmSignOut}
+      footer={<Button label="Continue" onPress={submitDate} />}
+    >
+      <ScrollBody>
+        <Text variant="title">When were you born?</Text>
+        <Text color="muted">Nobody else sees your birth date.</Text>
+        <Row gap="sm">
+          {dateFields.map(({ name, ...field }) => (
+            <Column key={name} fills>
+              <TextField
+                {...field}
+                value={parts[name]}
+                onChangeText={(text) => setParts((current) => ({ ...current, [name]: text }))}
+                inputMode="numeric"
+                maxLength={field.placeholder.length}
+              />
+            </Column>
+          ))}
+        </Row>
+        <ErrorText message={error} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { appName } from '@pov/contract';
+import { StyleSheet } from 'react-native';
+import { useSession } from '../../api/session';
+import { Screen, ScrollBody } from '../../navigation/Screen';
+import { Button } from '../../ui/Button';
+import { Card, Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useRequestCode } from './useRequestCode';
+import { WelcomeArt } from './WelcomeArt';
+
+interface ContactStepProps {
+  contact: string;
+  onChangeContact: (contact: string) => void;
+  onCodeSent: () => void;
+}
+
+export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactStepProps) {
+  const { notice } = useSession();
+  const { requestCode, isRequesting, requestError } = useRequestCode(contact, onCodeSent);
+
+  const form = (
+    <>
+      <TextField
+        label="Phone number or email"
+        value={contact}
+        onChangeText={onChangeContact}
+        onSubmitEditing={requestCode}
+        error={requestError}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="username"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <Button label="Send me a code" isBusy={isRequesting} onPress={requestCode} />
+    </>
+  );
+
+  return (
+    <Screen kind="root" title={appName} footer={form}>
+      <ScrollBody>
+        {notice !== undefined && (
+          <Card>
+            <Text role="alert" variant="strong" isCentered>
+              {notice}
+            </Text>
+          </Card>
+        )}
+        <Column gap="md" style={styles.introduction}>
+          <WelcomeArt />
+          <Text variant="title" isCentered>
+            Ask before you buy
+          </Text>
+          <Text color="muted" isCentered>
+            Snap it, ask, and get true counts and kind reasons while you're still in the fitting
+            room.
+          </Text>
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, justifyContent: 'center', alignSelf: 'center', maxWidth: 320 },
+});

@@ -1,0 +1,8 @@
+import { ApiError, errors } from '@pov/contract';
+
+/** A refusal keeps its own message. Any failure of the server or the phone has the same one. */
+export function describeSignInError(error: Error | null): string | null {
+  if (!error) return null;
+  const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
+  return isRefusal ? error.message : errors.sign_in_unavailable.message;
+}

@@ -1,0 +1,4 @@
+import { ProfileScreen } from './ProfileScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const accountScreens = { profile: ProfileScreen, settings: SettingsScreen };

@@ -1,0 +1,72 @@
+import type { Ask, FeedTab } from '@pov/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useStore } from 'jotai';
+import Camera from 'lucide-react-native/icons/camera';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { tabReselectionCountAtom, useIsFocused, useNavigation } from '../../navigation/navigation';
+import { PagedList } from '../../ui/PagedList';
+import { EmptyState } from '../../ui/states';
+import { FeedCard } from './FeedCard';
+import { useFeed } from './useFeed';
+
+export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
+  const store = useStore();
+  const isFocused = useIsFocused();
+  const { openScreen } = useNavigation();
+  const { query, refreshFeed } = useFeed(tab);
+  const listRef = useRef<FlashListRef<Ask>>(null);
+  const editedAskRef = useRef<Ask>(null);
+
+  function restartFeed(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    void refreshFeed();
+  }
+
+  const handleTabReselection = useEffectEvent(() => {
+    if (isFocused) restartFeed();
+  });
+  useEffect(() => store.sub(tabReselectionCountAtom, () => handleTabReselection()), [store]);
+
+  // The reason box is at the bottom of its card, which this brings above the keyboard.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (editedAskRef.current)
+        listRef.current?.scrollToItem({
+          item: editedAskRef.current,
+          viewPosition: 1,
+          animated: true,
+        });
+      editedAskRef.current = null;
+    });
+    return () => subscription.remove();
+  }, []);
+  const rememberEditedAsk = useCallback((ask: Ask) => {
+    editedAskRef.current = ask;
+  }, []);
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={query}
+      onRefresh={refreshFeed}
+      getItemType={(ask) => ask.kind}
+      renderItem={({ item }) => <FeedCard listedAsk={item} onReasonFocus={rememberEditedAsk} />}
+      empty={
+        <EmptyState
+          icon={Camera}
+          title="No asks yet — be the first."
+          action={{ label: 'Post an ask', onPress: () => openScreen({ name: 'newAsk' }) }}
+        />
+      }
+      footer={
+        <EmptyState
+          icon={CheckCheck}
+          title="You're all caught up"
+          action={{ label: 'Check for new asks', onPress: restartFeed }}
+        />
+      }
+    />
+  );
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from '../../ui/Text';
+import { createStyles, overlayColors, radii, spacing } from '../../ui/theme';
+
+export interface PhotoFrameProps {
+  uri: string;
+  /** "A" or "B". */
+  badge?: string;
+  isHighlighted?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Shows the whole photo, so an outfit keeps its shoes. A blurred copy fills the rest of the frame. */
+export function PhotoFrame({ uri, badge, isHighlighted, style, children }: PhotoFrameProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      <Image source={{ uri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
+      <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      {badge !== undefined && (
+        <View style={styles.badge}>
+          <Text variant="label" allowFontScaling={false} style={styles.badgeText}>
+            {badge}
+          </Text>
+        </View>
+      )}
+      {isHighlighted && <View style={styles.highlight} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: radii.photo, backgroundColor: colors.line },
+  // Enlarged, since a blur fades towards its edges.
+  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.15 }] },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: overlayColors.label,
+  },
+  badgeText: { color: overlayColors.text },
+  highlight: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.photo,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+}));

@@ -1,0 +1,3 @@
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+
+export const photoScreens = { photoViewer: PhotoViewerScreen };

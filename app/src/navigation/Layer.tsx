@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FocusContext, useIsFocused } from './navigation';
+
+interface LayerProps {
+  isActive: boolean;
+  /** Keeps an inactive layer drawn, for a gesture that uncovers it. */
+  staysVisible?: boolean;
+  children: ReactNode;
+}
+
+/** An inactive layer keeps its state and scroll position, and is hidden from screen readers. */
+export function Layer({ isActive, staysVisible, children }: LayerProps) {
+  const isParentFocused = useIsFocused();
+  return (
+    <View
+      aria-hidden={!isActive}
+      style={[StyleSheet.absoluteFill, !isActive && !staysVisible && styles.hidden]}
+    >
+      <FocusContext value={isParentFocused && isActive}>{children}</FocusContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' } });

@@ -1,0 +1,85 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../ui/IconButton';
+import { Column, layoutStyles, Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { createStyles, spacing } from '../ui/theme';
+import { useNavigation } from './navigation';
+
+interface ScreenProps {
+  title: string;
+  /**
+   * - `pushed`: has a back button.
+   * - `modal`: has a close button.
+   * - `tab`: has a large title and sits above the tab bar.
+   * - `root`: has a large title and nothing below it.
+   */
+  kind?: 'pushed' | 'modal' | 'tab' | 'root';
+  /** Replaces going back in the stack. */
+  onBack?: () => void;
+  /** Controls at the right of the title. */
+  actions?: ReactNode;
+  /** The main action, which stays within the thumb's reach and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, kind = 'pushed', onBack, actions, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { goBack } = useNavigation();
+  const hasLargeTitle = kind === 'tab' || kind === 'root';
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: kind === 'tab' ? 0 : insets.bottom },
+      ]}
+    >
+      <Row gap="xs" style={[styles.header, hasLargeTitle && styles.largeHeader]}>
+        {kind === 'pushed' && (
+          <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? goBack} />
+        )}
+        {kind === 'modal' && <IconButton icon={X} label="Close" onPress={onBack ?? goBack} />}
+        <Text
+          role="heading"
+          variant={hasLargeTitle ? 'title' : 'strong'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={layoutStyles.fill}
+        >
+          {title}
+        </Text>
+        {actions}
+      </Row>
+      <Column fills>{children}</Column>
+      {Boolean(footer) && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+/** The body of a screen that is not a list. */
+export function ScrollBody({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  largeHeader: { paddingLeft: spacing.lg },
+  body: { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+}));

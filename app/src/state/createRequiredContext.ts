@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+/** A context with no default value, and the hook that reads it. */
+export function createRequiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+
+  function useValue(): Value {
+    const value = useContext(Context);
+    if (value === null) throw new Error(`${name} has no provider above this component.`);
+    return value;
+  }
+  return [Context, useValue] as const;
+}

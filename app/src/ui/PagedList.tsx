@@ -1,0 +1,78 @@
+import type { Page } from '@pov/contract';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryPlaceholder } from './states';
+import { spacing } from './theme';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  empty: ReactElement;
+  header?: ReactElement;
+  /** Follows the last page. */
+  footer?: ReactElement;
+  /** Replaces `query.refetch` for a pull. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+/** A list with paging, pull to refresh, and loading, empty and retry states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  header,
+  footer,
+  onRefresh = query.refetch,
+  ...props
+}: PagedListProps<Item>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const placeholder = <QueryPlaceholder query={query} />;
+
+  function refreshItems(): void {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (query.hasNextPage)
+      return <QueryPlaceholder query={{ ...query, refetch: query.fetchNextPage }} />;
+    return items.length > 0 ? footer : null;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.header}
+      ListEmptyComponent={query.data ? empty : placeholder}
+      ListFooterComponent={renderFooter()}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing && !query.isPaused}
+      onRefresh={refreshItems}
+      // New items arrive at the top, where they should come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.md },
+  header: { paddingBottom: spacing.sm },
+  separator: { height: spacing.md },
+});

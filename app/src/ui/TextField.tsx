@@ -1,0 +1,99 @@
+import { countCharacters } from '@pov/contract';
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { ErrorText } from './ErrorText';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { createStyles, radii, spacing, useColors } from './theme';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  /** Leaves the label to screen readers, where the placeholder says the same. */
+  hidesLabel?: boolean;
+  /** Shows a counter. Typing past it is allowed, so that pasted text is not cut off. */
+  characterLimit?: number;
+  error?: string | null;
+  /** A button inside the field's right edge. */
+  action?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hidesLabel,
+  characterLimit,
+  error,
+  action,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(props.value);
+  return (
+    <Column gap="xs">
+      {!hidesLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <Row style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          style={styles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {characterLimit !== undefined && (
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            color={characterCount > characterLimit ? 'danger' : 'muted'}
+            style={!action && styles.counter}
+          >
+            {characterCount}/{characterLimit}
+          </Text>
+        )}
+        {action}
+      </Row>
+      <ErrorText message={error} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.danger },
+  // The frame shows the focus, so the input draws no outline of its own.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    maxHeight: 140,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    fontSize: 16,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  counter: { paddingRight: 14 },
+}));

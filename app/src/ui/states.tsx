@@ -1,0 +1,91 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { createApiError, hasErrorCode } from '@pov/contract';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from './Button';
+import { Icon, type IconSource } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { createStyles, radii, spacing, useColors } from './theme';
+
+export interface EmptyStateProps {
+  icon: IconSource;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <Column gap="md" style={styles.state}>
+      <View style={styles.iconCircle}>
+        <Icon source={icon} size={28} />
+      </View>
+      <Text variant="heading" isCentered>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text color="muted" isCentered>
+          {detail}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  );
+}
+
+export function LoadingState() {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+    </View>
+  );
+}
+
+type QueryStatus = Pick<UseQueryResult, 'error' | 'fetchStatus'> & { refetch: () => unknown };
+
+/** What stands in for a query that has no data: a spinner, or why it failed and a retry. */
+export function QueryPlaceholder({ query }: { query: QueryStatus }) {
+  if (query.error && hasErrorCode(query.error, 'not_found')) {
+    return <EmptyState icon={SearchX} title={query.error.message} />;
+  }
+  const error = query.fetchStatus === 'paused' ? createApiError('unreachable') : query.error;
+  if (!error || query.fetchStatus === 'fetching') return <LoadingState />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title="Couldn't load this"
+      detail={error.message}
+      action={{ label: 'Try again', onPress: query.refetch }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Cached data outlasts a failed refresh, unless the server says that it is gone. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+  if (query.data === undefined || hasErrorCode(query.error, 'not_found'))
+    return <QueryPlaceholder query={query} />;
+  return children(query.data);
+}
+
+const useStyles = createStyles((colors) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 40,
+  },
+  iconCircle: { padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.softAccent },
+  action: { paddingHorizontal: spacing.xl },
+}));
