@@ -39,3 +39,14 @@ export async function dropDatabase(name: string): Promise<void> {
   const statement = `drop database if exists ${pg.escapeIdentifier(name)} with (force)`;
   await runStatement(buildDatabaseUrl('postgres'), statement);
 }
+
+/** Creates the database that `databaseUrl` names, unless it exists. */
+export async function ensureDatabase(databaseUrl: string): Promise<void> {
+  try {
+    await runStatement(databaseUrl, 'select');
+  } catch (error) {
+    const isMissing = error instanceof pg.DatabaseError && error.code === '3D000';
+    if (!isMissing) throw error;
+    await createDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  }
+}

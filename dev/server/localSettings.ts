@@ -8,7 +8,12 @@ export function createLocalSettings(secret: string, publicUrl: string): Settings
     secret,
     publicUrl,
     smsCountries: ['US', ...getCountries()],
-    signInLimits: { ...defaultSettings.signInLimits, perClientAddressPerHour: 50_000 },
+    signInLimits: {
+      ...defaultSettings.signInLimits,
+      perContactPerHour: 15,
+      perContactPerDay: 100,
+      perClientAddressPerHour: 50_000,
+    },
     operatorName: 'Example Operator',
     operatorEmail: 'support@example.com',
     logLevel: 'warn',

@@ -1,0 +1,5 @@
+import type { Demo } from './Demo';
+
+export function seedCircles(demo: Demo): Promise<void> {
+  return demo.waitForJobs();
+}

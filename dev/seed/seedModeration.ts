@@ -1,0 +1,5 @@
+import type { Demo } from './Demo';
+
+export function seedModeration(demo: Demo): Promise<void> {
+  return demo.waitForJobs();
+}

@@ -1,0 +1,63 @@
+import { readFile } from 'node:fs/promises';
+import { createServer as createHttpServer } from 'node:http';
+import { join } from 'node:path';
+import type { Server } from '@pov/server';
+import { createServer as createViteServer, type InlineConfig } from 'vite';
+import { consoleViteConfig } from '../../console/viteConfig';
+import { webEntries } from '../../console/webEntries';
+import { previewEntries, previewViteConfig } from '../preview/viteConfig';
+
+export interface WebApp {
+  config: InlineConfig & { root: string; base: string };
+  entries: Record<string, string[]>;
+}
+
+export const webApps: WebApp[] = [
+  { config: previewViteConfig, entries: previewEntries },
+  { config: consoleViteConfig, entries: webEntries },
+];
+
+/**
+ * Fastify answers every upgrade on its port, so those outside `/api` are diverted to the returned
+ * server, which never listens. Vite takes its hot-reload sockets from there.
+ */
+function divertHotReloadUpgrades({ server: httpServer }: Server) {
+  const hotReloadServer = createHttpServer();
+  const apiListeners = httpServer.listeners('upgrade');
+  httpServer.removeAllListeners('upgrade');
+  httpServer.on('upgrade', (request, socket, head) => {
+    if (!request.url?.startsWith('/api/')) hotReloadServer.emit('upgrade', request, socket, head);
+    else for (const listener of apiListeners) listener.call(httpServer, request, socket, head);
+  });
+  return hotReloadServer;
+}
+
+/** Serves the preview, the console and the public pages on the API's port, with hot reload. */
+export async function serveWebApps(server: Server): Promise<void> {
+  const hotReloadServer = divertHotReloadUpgrades(server);
+  // Vite injects an inline script, which the content security policy would block.
+  const routeOptions = { helmet: false } as const;
+
+  for (const { config, entries } of webApps) {
+    const vite = await createViteServer({
+      ...config,
+      appType: 'custom',
+      logLevel: 'warn',
+      server: { middlewareMode: true, hmr: { server: hotReloadServer }, forwardConsole: false },
+    });
+    server.addHook('preClose', () => vite.close());
+
+    server.get(`${config.base}*`, routeOptions, (request, reply) => {
+      reply.hijack();
+      vite.middlewares(request.raw, reply.raw);
+    });
+    for (const [file, paths] of Object.entries(entries)) {
+      for (const path of paths) {
+        server.get(path, routeOptions, async (_request, reply) => {
+          const html = await readFile(join(config.root, file), 'utf8');
+          return reply.type('text/html').send(await vite.transformIndexHtml(`/${file}`, html));
+        });
+      }
+    }
+  }
+}
