@@ -15,7 +15,14 @@ export default defineConfig({
         extends: true,
         test: { name: 'server', include: ['{contract,server,production,native}/**/*.test.ts'] },
       },
-      { extends: true, test: { name: 'browser', include: ['browser/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          globalSetup: 'browser/support/buildWebApps.ts',
+          include: ['browser/**/*.test.ts'],
+        },
+      },
     ],
   },
 });

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, fillSignUpForm, pressButton, signInWithCode } from '../app/support/actions';
+import { setUpApp } from '../app/support/setUpApp';
+import { getBirthDate } from '../support/createWorld';
+import { createPhoto } from '../support/photos';
+
+const { world, launchApp } = setUpApp();
+
+test('check 1: sign-up is refused for a 12-year-old', async () => {
+  await launchApp();
+  await signInWithCode(world, 'child@example.com');
+  await fillSignUpForm(getBirthDate(12), 'Robin');
+  await pressButton('Create account');
+
+  expect(await screen.findByText("Sorry, you can't create an account.")).toBeTruthy();
+  expect(await world.query(`select from accounts where contact = 'child@example.com'`)).toEqual([]);
+});
+
+test('check 3: a yes vote reveals the split, and adds one to countYes and to the points', async () => {
+  const [owner, voter, earlierVoter] = await world.createUsers(3);
+  const ask = await world.createAsk(owner);
+  await world.castVote(earlierVoter, ask, 'no');
+  await launchApp({ user: voter });
+  await screen.findByText(ask.question);
+  expect(screen.queryByText(/%/)).toBeNull();
+
+  await pressButton('Love it');
+
+  expect(await screen.findByLabelText('Love it: 1 vote, 50%, your choice')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '1 point' })).toBeOnTheScreen();
+  expect(await owner.api.getAsk({ askId: ask.id })).toMatchObject({ countYes: 1, countNo: 1 });
+});
+
+test('check 4: a second vote on the same ask is refused', async () => {
+  const [owner, voter] = await world.createUsers(2);
+  const ask = await world.createAsk(owner);
+  await launchApp({ user: voter });
+  await screen.findByText(ask.question);
+  // The first vote comes from the voter's other phone, so this one still shows the buttons.
+  await world.castVote(voter, ask, 'yes');
+
+  await pressButton('Not this one');
+
+  expect(await screen.findAllByText("You've already voted on this ask.")).not.toHaveLength(0);
+  expect(await owner.api.getAsk({ askId: ask.id })).toMatchObject({ countYes: 1, countNo: 0 });
+});
+
+test('check 5: deciding yes on a closed ask pays the 3 yes voters and notifies all 5', async () => {
+  const [owner, ...voters] = await world.createUsers(6);
+  const ask = await world.createAsk(owner);
+  await Promise.all(
+    voters.map((voter, index) => world.castVote(voter, ask, index < 3 ? 'yes' : 'no')),
+  );
+  await world.closeAsk(ask);
+  await launchApp({ user: owner, linkPath: `/asks/${ask.id}` });
+
+  await pressButton('Decide');
+  await pressButton('Yes');
+  await pressButton('Confirm decision');
+
+  expect(await screen.findByText('You chose Yes')).toBeOnTheScreen();
+  expect(await owner.api.getAsk({ askId: ask.id })).toMatchObject({
+    state: 'decided',
+    decision: 'yes',
+  });
+  const users = await Promise.all(voters.map(({ api }) => api.getMe()));
+  expect(users.map(({ points }) => points)).toEqual([4, 4, 4, 1, 1]);
+  for (const { api } of voters) {
+    expect((await api.listNotifications({})).items).toMatchObject([
+      { type: 'decision', askId: ask.id },
+    ]);
+  }
+});
+
+test('check 9: an ask whose photo fails moderation is removed, and others never see it', async () => {
+  const [owner, stranger] = await world.createUsers(2);
+  const { device, killApp } = await launchApp({ user: owner });
+  device.photoPicker.pickPhoto.mockResolvedValue(
+    (await createPhoto({ verdict: 'rejected' })).toString('base64'),
+  );
+
+  await pressButton('New ask');
+  await pressButton('Add a photo');
+  await pressButton('Take a photo');
+  await screen.findByRole('button', { name: 'Add photo B' });
+  await fillField('Your question', 'Is this allowed?');
+  await pressButton('Post ask');
+
+  expect(await screen.findByText('This ask was removed')).toBeOnTheScreen();
+  const [ask] = (await owner.api.listOwnAsks({})).items;
+  expect(ask).toMatchObject({ state: 'removed', liveAt: null });
+
+  killApp();
+  await launchApp({ user: stranger, linkPath: `/asks/${ask.id}` });
+  expect(await screen.findByText("This isn't available anymore.")).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByText('No asks yet — be the first.')).toBeOnTheScreen();
+});

@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { afterAll, afterEach, expect } from 'vitest';
+import { previewViteConfig } from '../../../dev/preview/viteConfig';
+import { webApps } from '../../../dev/server/serveWebApps';
+import { setUpWorld } from '../../support/setUpWorld';
+import { launchChromium } from './launchChromium';
+
+async function serveBuiltWebApps(server) {
+  const root = process.env.TEST_WEB_DIRECTORY;
+  await server.register(fastifyStatic, { root, wildcard: false });
+  for (const { config, entries } of webApps) {
+    // The console and the public pages keep their content security policy. The preview has none.
+    const routeOptions = config === previewViteConfig ? { helmet: false } : {};
+    for (const [file, paths] of Object.entries(entries)) {
+      const html = await readFile(join(root, config.base, file));
+      for (const path of paths)
+        server.get(path, routeOptions, (_, reply) => reply.type('text/html').send(html));
+    }
+  }
+}
+
+/** Runs in the page. Writes one entry where the preview's storage stand-in reads it. */
+function writeStorageEntry([databaseName, key, value]) {
+  return new Promise((resolve) => {
+    const request = indexedDB.open(databaseName);
+    request.onupgradeneeded = () => request.result.createObjectStore('entries').put(value, key);
+    request.onsuccess = () => resolve(request.result.close());
+  });
+}
+
+/** `setUpWorld` with Chromium. A test fails if one of its pages throws. */
+export async function setUpBrowser(options = {}) {
+  const world = await setUpWorld({ ...options, beforeListen: serveBuiltWebApps });
+  const browser = await launchChromium();
+  const pageErrors = [];
+
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(pageErrors.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  async function openPage(path, contextOptions = {}) {
+    const page = await browser.newPage({
+      baseURL: world.serverUrl,
+      reducedMotion: 'reduce',
+      ...contextOptions,
+    });
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await page.goto(path);
+    return page;
+  }
+
+  /** The app on a phone-sized page, signed in as `user` if one is given. */
+  async function openPhone(user = undefined, contextOptions = {}) {
+    const page = await openPage('/api/health', {
+      viewport: { width: 390, height: 800 },
+      ...contextOptions,
+    });
+    if (user) {
+      await page.evaluate(writeStorageEntry, ['keychain:1', 'secret', user.token]);
+      await page.evaluate(writeStorageEntry, ['storage:1', 'accountId', user.id]);
+    }
+    await page.goto('/phone');
+    return page;
+  }
+
+  return { world, openPage, openPhone };
+}

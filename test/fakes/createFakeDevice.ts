@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { createPhoto } from '../support/photos';
+import { createFakeNetwork } from './createFakeNetwork';
+import { loadSkia } from './loadSkia';
+
+function createListenerSet() {
+  const listeners = new Set();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emitValue: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
+
+function createStorage() {
+  const entries = new Map();
+  return {
+    entries,
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+    getAllKeys: async () => [...entries.keys()],
+  };
+}
+
+function createSecretStore() {
+  const storage = createStorage();
+  return {
+    readSecret: () => storage.getItem('secret'),
+    writeSecret: (secret) => storage.setItem('secret', secret),
+    deleteSecret: () => storage.removeItem('secret'),
+  };
+}
+
+function createFileStore() {
+  const { entries, getItem, setItem, removeItem, getAllKeys } = createStorage();
+  return {
+    entries,
+    readFile: async (name) =>
+      (await getItem(name)) ?? Promise.reject(new Error(`File ${name} does not exist.`)),
+    writeFile: setItem,
+    deleteFile: removeItem,
+    listFiles: getAllKeys,
+  };
+}
+
+/** Each permission starts as not yet asked. A request is granted unless `statuses` has it blocked. */
+function createPermissions() {
+  const statuses = {};
+  return {
+    statuses,
+    checkPermission: async (name) => statuses[name] ?? 'denied',
+    requestPermission: jest.fn(async (name) => (statuses[name] ??= 'granted')),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
+function createLinks() {
+  const { addListener, emitValue } = createListenerSet();
+  const links = {
+    initialUrl: null,
+    getInitialUrl: async () => links.initialUrl,
+    addUrlListener: addListener,
+    receiveUrl: emitValue,
+    openInBrowser: jest.fn(async () => {}),
+  };
+  return links;
+}
+
+function createPushReceiver() {
+  const tokenListeners = createListenerSet();
+  const openListeners = createListenerSet();
+  const token = randomUUID();
+  return {
+    getToken: jest.fn(async () => token),
+    deleteToken: jest.fn(async () => {}),
+    addTokenListener: tokenListeners.addListener,
+    addOpenListener: openListeners.addListener,
+    changeToken: tokenListeners.emitValue,
+    openPush: openListeners.emitValue,
+  };
+}
+
+/** A phone in memory. Launching the app again with the same device is a restart. */
+export function createFakeDevice() {
+  return {
+    network: createFakeNetwork(),
+    storage: createStorage(),
+    secretStore: createSecretStore(),
+    files: createFileStore(),
+    permissions: createPermissions(),
+    links: createLinks(),
+    push: createPushReceiver(),
+    photoPicker: { pickPhoto: jest.fn(async () => (await createPhoto()).toString('base64')) },
+    loadSkia,
+    locator: { getCoarseLocation: jest.fn(async () => ({ latitude: 38.71, longitude: -9.14 })) },
+    contactBook: { listEntries: jest.fn(async () => []) },
+    sharing: { shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) },
+    createId: () => randomUUID(),
+    getCountry: () => 'US',
+    getTimeZone: () => 'UTC',
+  };
+}
