@@ -6,6 +6,7 @@ import {
   fillField,
   listAccessibilityViolations,
   pressButton,
+  pressTab,
   waitForText,
 } from './support/actions';
 import { setUpBrowser } from './support/setUpBrowser';
@@ -54,8 +55,8 @@ test('one person asks, another votes, and both follow it live to the decision', 
   await pressButton(asker, 'Decide');
   await pressButton(asker, 'Yes');
   await pressButton(asker, 'Confirm decision');
-  await pressButton(voter, 'Alerts, 1 unread');
+  await pressTab(voter, 'Alerts, 1 unread');
   await voter.getByRole('button', { name: /Maya chose Yes.*Your vote matched/ }).waitFor();
-  await pressButton(voter, 'Profile');
+  await pressTab(voter, 'Profile');
   await expect.poll(() => voter.getByLabel('Points: 4').isVisible()).toBe(true);
 });

@@ -5,6 +5,10 @@ export function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
 }
 
+export function pressTab(scope, name) {
+  return scope.getByRole('tab', { name, exact: true }).click();
+}
+
 export function fillField(scope, name, text) {
   return scope.getByRole('textbox', { name, exact: true }).fill(text);
 }
