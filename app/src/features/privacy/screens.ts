@@ -1,1 +1,4 @@
-export const privacyScreens = {};
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+
+export const privacyScreens = { privacy: PrivacyScreen, deleteAccount: DeleteAccountScreen };
