@@ -1,18 +1,14 @@
 import { object } from 'yup';
 import type { EndpointGroup, ErrorGroup } from '../core/endpoint';
 import { createEnumField, idField } from '../core/fields';
+import { reasonCodeField } from './moderationReasons';
+import { reportEndpoints } from './reports';
 
-export const reasonCodeLabels = { other: 'Something else' };
-export type ReasonCode = keyof typeof reasonCodeLabels;
-
-/** The sentence that tells a user why their content was removed or their account suspended. */
-export function describeModerationReason(reasonCode: string): string {
-  return reasonCode === 'screening'
-    ? "The photo didn't pass our safety check."
-    : 'It goes against our community rules.';
-}
+export * from './moderationReasons';
+export * from './reports';
 
 export const moderationEndpoints = {
+  ...reportEndpoints,
   reviewPhoto: {
     method: 'POST',
     path: '/moderation/photos/:photoId',
@@ -21,7 +17,7 @@ export const moderationEndpoints = {
     input: object({
       photoId: idField,
       action: createEnumField(['approve', 'remove']),
-      reasonCode: createEnumField(['other']).optional(),
+      reasonCode: reasonCodeField.optional(),
     }),
   },
 } satisfies EndpointGroup;

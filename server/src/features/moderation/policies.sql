@@ -1,1 +1,20 @@
+create policy own_rows on reports for select using (reporter_id = current_user_id());
+
+create policy visible_targets on reports for insert
+with check (reporter_id = current_user_id() and can_report(target_type, target_id));
+
+create policy own_notes on reports for update using (reporter_id = current_user_id());
+
+create policy not_reported on votes as restrictive for select
+using (voter_id = current_user_id() or not has_reported('vote', id));
+
+grant
+  select (id, case_number, reporter_id, target_type, target_id, reason_code, note, state, created_at),
+  insert (id, reporter_id, target_type, target_id, reason_code, note),
+  update (note)
+on reports to app_request;
+
+grant execute on function has_reported, can_report, file_report, file_web_report, raise_refusal
+to app_request;
+
 grant execute on function is_moderator, review_photo to app_request;

@@ -104,7 +104,7 @@ begin
     return false;
   elsif p_viewer_id = p_ask.owner_id then
     return true;
-  elsif is_blocked(p_viewer_id, p_ask.owner_id) then
+  elsif is_blocked(p_viewer_id, p_ask.owner_id) or is_reported_by(p_viewer_id, 'ask', p_ask.id) then
     return false;
   elsif not is_age_peer and not are_connected(p_viewer_id, p_ask.owner_id) then
     return false;
