@@ -7,6 +7,9 @@ import { endpoints, type EndpointName, type ErrorCode, type Input, type Output }
 /** Milliseconds since the epoch on the server, from which clients correct their clock. */
 export const serverTimeHeader = 'x-server-time';
 
+/** An upload that is repeated with the same value and the same bytes gets the same photo id. */
+export const idempotencyKeyHeader = 'idempotency-key';
+
 export type HttpAdapter = AxiosRequestConfig['adapter'];
 
 export interface ApiClientOptions {
@@ -14,6 +17,8 @@ export interface ApiClientOptions {
   token?: string;
   adapter?: HttpAdapter;
   timeoutMs?: number;
+  /** The delay before the first retry. It doubles for the second. */
+  retryDelayMs?: number;
   /** Called for each response of the server, refusals included. */
   onResponse?: (serverTimeMs: number) => void;
   onError?: (error: ApiError) => void;
@@ -21,6 +26,7 @@ export interface ApiClientOptions {
 
 export interface RequestOptions {
   timeoutMs?: number;
+  idempotencyKey?: string;
   onUploadProgress?: (fraction: number) => void;
 }
 
@@ -32,13 +38,22 @@ const defaultTimeoutMs = 10_000;
 /** 400 KB take about 80 seconds at 40 kbit/s. */
 const uploadTimeoutFactor = 9;
 const retryCount = 2;
+const defaultRetryDelayMs = 200;
 
-function buildRequest(endpoint: Endpoint, input: unknown, timeoutMs: number): AxiosRequestConfig {
+function buildRequest(
+  endpoint: Endpoint,
+  input: unknown,
+  timeoutMs: number,
+  idempotencyKey: string | undefined,
+): AxiosRequestConfig {
   const { method, path } = endpoint;
   if (endpoint.input === 'image') {
     // axios sends a view's whole backing buffer, so the bytes get a buffer of their own.
     const data = new Uint8Array(input as Uint8Array).buffer;
-    const headers = { 'content-type': 'application/octet-stream' };
+    const headers = {
+      'content-type': 'application/octet-stream',
+      [idempotencyKeyHeader]: idempotencyKey,
+    };
     return { method, url: path, data, headers, timeout: timeoutMs * uploadTimeoutFactor };
   }
   const fields: Record<string, unknown> = { ...(input as object | undefined) };
@@ -64,7 +79,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     retries: retryCount,
     shouldResetTimeout: true,
     retryCondition: (error) => !error.response,
-    retryDelay: exponentialDelay,
+    retryDelay: (retryNumber, error) =>
+      exponentialDelay(retryNumber - 1, error, options.retryDelayMs ?? defaultRetryDelayMs),
   });
 
   function throwError(error: ApiError): never {
@@ -76,7 +92,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const { onUploadProgress, timeoutMs = options.timeoutMs ?? defaultTimeoutMs } = request;
     const response = await http
       .request<unknown>({
-        ...buildRequest(endpoint, input, timeoutMs),
+        ...buildRequest(endpoint, input, timeoutMs, request.idempotencyKey),
         onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
       })
       .catch(() => null);

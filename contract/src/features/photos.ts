@@ -18,7 +18,8 @@ export const photoEndpoints = {
   uploadPhoto: {
     method: 'POST',
     path: '/photos',
-    summary: 'Upload a photo, which is re-encoded and screened',
+    summary:
+      'Upload a photo, which is re-encoded and screened. An Idempotency-Key header makes a repeat harmless',
     access: 'member',
     rateLimit: limitPerHour(200),
     input: 'image',

@@ -1,16 +1,24 @@
-create function begin_photo_upload(p_width integer, p_height integer) returns uuid
-language sql security definer set search_path from current as $$
-  insert into photos (owner_id, width, height) values (current_user_id(), p_width, p_height)
-  returning id;
+-- Returns false for a repeat of an upload that has already finished.
+create function begin_photo_upload(p_photo_id uuid, p_width integer, p_height integer)
+returns boolean language sql security definer set search_path from current as $$
+  insert into photos (id, owner_id, width, height)
+  values (p_photo_id, current_user_id(), p_width, p_height)
+  on conflict (id) do nothing;
+
+  select exists (
+    select from photos
+    where id = p_photo_id and owner_id = current_user_id() and state = 'uploading');
 $$;
 
 create function finish_photo_upload(p_photo_id uuid) returns void
 language sql security definer set search_path from current as $$
-  update photos set state = 'pending'
-  where id = p_photo_id and owner_id = current_user_id() and state = 'uploading';
-
+  with finished_photos as (
+    update photos set state = 'pending'
+    where id = p_photo_id and owner_id = current_user_id() and state = 'uploading'
+    returning id)
   select graphile_worker.add_job(
-    'screen_photo', json_build_object('photoId', p_photo_id), max_attempts => 5, priority => -1);
+    'screen_photo', json_build_object('photoId', id), max_attempts => 5, priority => -1)
+  from finished_photos;
 $$;
 
 -- Records the verdict on a pending photo. Returns false if another verdict came first.

@@ -1,21 +1,25 @@
-import { createApiError, hasErrorCode, photoSizes } from '@pov/contract';
+import { createApiError, hasErrorCode, idempotencyKeyHeader, photoSizes } from '@pov/contract';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 import { defineManualRoute, type Route } from '../../http/defineRoute';
 import { buildStoreKey } from './addresses';
+import { derivePhotoId } from './derivePhotoId';
 import { encodePhoto } from './encodePhoto';
 
 export function createPhotoRoutes({ database, ports, signer }: Services): Route[] {
   return [
-    defineManualRoute('uploadPhoto', async ({ input, runTransaction }) => {
+    defineManualRoute('uploadPhoto', async ({ input, session, reply, runTransaction }) => {
       // Refuses a revoked session before any time is spent on decoding.
       await runTransaction(() => Promise.resolve());
       const { width, height, files } = await encodePhoto(input);
+      const idempotencyKey = reply.request.headers[idempotencyKeyHeader]?.toString();
+      const id = derivePhotoId(signer, { userId: session.userId, idempotencyKey, bytes: input });
 
       // The row comes first, so that the store never holds a file that no purge would find.
-      const id = await runTransaction((db) =>
-        db.queryValue<string>(sql`select begin_photo_upload(${width}, ${height})`),
+      const needsFiles = await runTransaction((db) =>
+        db.queryValue<boolean>(sql`select begin_photo_upload(${id}, ${width}, ${height})`),
       );
+      if (!needsFiles) return { id };
       await Promise.all(
         photoSizes.map((size) => ports.photoStore.putPhoto(buildStoreKey(id, size), files[size])),
       );
