@@ -4,7 +4,8 @@ import { Text } from '../../ui/Text';
 import { createStyles, overlayColors, radii, spacing } from '../../ui/theme';
 
 export interface PhotoFrameProps {
-  uri: string;
+  /** Undefined while the photo loads. */
+  uri: string | undefined;
   /** "A" or "B". */
   badge?: string;
   isHighlighted?: boolean;
@@ -17,8 +18,17 @@ export function PhotoFrame({ uri, badge, isHighlighted, style, children }: Photo
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
-      <Image source={{ uri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
-      <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      {uri !== undefined && (
+        <>
+          <Image source={{ uri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
+          <Image
+            source={{ uri }}
+            resizeMode="contain"
+            fadeDuration={0}
+            style={StyleSheet.absoluteFill}
+          />
+        </>
+      )}
       {badge !== undefined && (
         <View style={styles.badge}>
           <Text variant="label" allowFontScaling={false} style={styles.badgeText}>

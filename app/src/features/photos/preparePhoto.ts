@@ -1,33 +1,49 @@
-import { limits } from '@pov/contract';
+import { createApiError, limits, type ApiError } from '@pov/contract';
+import { toByteArray } from 'base64-js';
 import type { SkiaApi } from '../../device/photos';
+import { extractColorFilter, readAscii } from './colorProfile';
+import { decodeImage, encodeJpeg, linearSampling, renderImage, type Size } from './skiaCanvas';
 
-// The values of Skia's enums. Importing them would load its native module.
-const jpegFormat = 3;
-const linearSampling = 1;
-const jpegQuality = 80;
+/** High, since this copy stays on the phone and is encoded once more for the upload. */
+const workingQuality = 92;
 
-/** Returns an upright, resized JPEG with no metadata. Both it and `original` are base64. */
-export function preparePhoto(skia: SkiaApi, original: string): string {
-  const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBase64(original));
-  if (!image) throw new Error('Skia could not decode the photo.');
-  const scale = Math.min(1, limits.photoEdge / Math.max(image.width(), image.height()));
-  const target = skia.XYWHRect(
-    0,
-    0,
-    Math.round(image.width() * scale),
-    Math.round(image.height() * scale),
-  );
-  const surface = skia.Surface.Make(target.width, target.height);
-  if (!surface) throw new Error('Skia could not allocate a surface.');
+const formatSignatures = {
+  AVIF: /^.{4}ftyp.*avi[fs]/s,
+  HEIC: /^.{4}ftyp(he[iv]|m[is]f1)/s,
+  TIFF: /^(II\*|MM.\*)/s,
+};
 
-  const canvas = surface.getCanvas();
-  canvas.clear(skia.Color('white'));
-  canvas.drawImageRectOptions(
-    image,
-    skia.XYWHRect(0, 0, image.width(), image.height()),
-    target,
-    linearSampling,
-    linearSampling,
-  );
-  return surface.makeImageSnapshot().encodeToBase64(jpegFormat, jpegQuality);
+export interface PreparedPhoto extends Size {
+  /** An upright, resized sRGB JPEG with no metadata. It is not blurred, and is never uploaded. */
+  base64: string;
+}
+
+function createDecodeError(bytes: Uint8Array): ApiError {
+  const header = readAscii(bytes, 0, 32);
+  const [format] = Object.entries(formatSignatures).find(([, regex]) => regex.test(header)) ?? [];
+  return format
+    ? createApiError('unsupported_photo_format', { format })
+    : createApiError('not_an_image');
+}
+
+export function preparePhoto(skia: SkiaApi, originalBase64: string): PreparedPhoto {
+  const bytes = toByteArray(originalBase64);
+  const paint = skia.Paint();
+  paint.setColorFilter(extractColorFilter(skia, bytes));
+  const original = decodeImage(skia, bytes);
+  if (!original) throw createDecodeError(bytes);
+
+  const scale = Math.min(1, limits.photoEdge / Math.max(original.width(), original.height()));
+  const width = Math.max(1, Math.round(original.width() * scale));
+  const height = Math.max(1, Math.round(original.height() * scale));
+  const resized = renderImage(skia, { width, height }, (canvas) => {
+    canvas.clear(skia.Color('white'));
+    // Scaling the canvas keeps mipmaps in use. Drawing into a rectangle would alias fine fabric.
+    canvas.scale(width / original.width(), height / original.height());
+    canvas.drawImageOptions(original, 0, 0, linearSampling, linearSampling, paint);
+  });
+  original.dispose();
+  const base64 = encodeJpeg(resized, workingQuality);
+  resized.dispose();
+  return { base64, width, height };
 }

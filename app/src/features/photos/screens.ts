@@ -1,3 +1,4 @@
+import { BlurEditorScreen } from './BlurEditorScreen';
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 
-export const photoScreens = { photoViewer: PhotoViewerScreen };
+export const photoScreens = { photoViewer: PhotoViewerScreen, blurEditor: BlurEditorScreen };

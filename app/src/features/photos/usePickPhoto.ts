@@ -1,26 +1,32 @@
 import { useMutation } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import { useDevice } from '../../device/DeviceContext';
-import type { PhotoSource } from '../../device/photos';
-import { useShowMenu } from '../../ui/dialogs';
-import { preparePhoto } from './preparePhoto';
+import { useShowToast } from '../../ui/Toast';
+import { useOpenBlurEditor } from './blurSession';
+import type { EditablePhoto } from './blurSpots';
+import { renderUpload } from './renderUpload';
+import { blurFailureMessage } from './useBlurPreview';
+import { usePhotoPicker } from './usePhotoPicker';
 
-/** Returns the function that offers the camera and the library. `onPicked` gets a base64 JPEG. */
-export function usePickPhoto(onPicked: (photo: string) => void): () => void {
-  const { permissions, photoPicker, loadSkia } = useDevice();
-  const showMenu = useShowMenu();
-  const picking = useMutation({
-    async mutationFn(source: PhotoSource) {
-      if ((await permissions.requestPermission(source)) !== 'granted')
-        return permissions.openSettings();
-      const original = await photoPicker.pickPhoto(source);
-      if (original) onPicked(preparePhoto(await loadSkia(), original));
-    },
+/**
+ * Returns the function that offers the camera and the library, and then the blur editor.
+ * `onPicked` gets the base64 JPEG to upload.
+ */
+export function usePickPhoto(onPicked: (base64: string) => void): () => void {
+  const { loadSkia } = useDevice();
+  const showToast = useShowToast();
+  const openBlurEditor = useOpenBlurEditor();
+  const rendering = useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: async (photo: EditablePhoto) => renderUpload(await loadSkia(), photo),
+    onSuccess: (base64) => onPicked(base64),
+    onError: () => showToast(blurFailureMessage),
   });
-  return () =>
-    showMenu('Add a photo', [
-      { label: 'Take a photo', icon: Camera, onPress: () => picking.mutate('camera') },
-      { label: 'Choose from library', icon: Images, onPress: () => picking.mutate('library') },
-    ]);
+  const picker = usePhotoPicker({
+    onPicked: (photo) =>
+      openBlurEditor(
+        { photos: [photo], confirmLabel: 'Use photo', onConfirm: rendering.mutate },
+        0,
+      ),
+  });
+  return picker.showSourceMenu;
 }

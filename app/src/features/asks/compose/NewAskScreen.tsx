@@ -20,7 +20,7 @@ import { createStyles, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCurrentUser } from '../../accounts/currentUser';
 import { PhotoFrame } from '../../photos/PhotoFrame';
-import { usePickPhoto } from '../../photos/usePickPhoto';
+import { usePhotoPicker } from '../../photos/usePhotoPicker';
 import { storeAsk } from '../askCache';
 import { AudienceField, getDefaultAudience } from './AudienceField';
 import { draftAtom, type Draft } from './draft';
@@ -37,7 +37,9 @@ export function NewAskScreen() {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const updateDraft = (changes: Partial<Draft>) =>
     setDraft((current) => ({ ...current, ...changes }));
-  const pickPhoto = usePickPhoto((photo) => updateDraft({ photos: [...draft.photos, photo] }));
+  const pickPhoto = usePhotoPicker({
+    onPicked: ({ base64 }) => updateDraft({ photos: [...draft.photos, base64] }),
+  }).showSourceMenu;
   const { photos, question, duration, circleId } = draft;
   const audience = draft.audience ?? getDefaultAudience(user);
   const questionError = getValidationMessage(questionField, question);

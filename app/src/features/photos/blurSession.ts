@@ -1,0 +1,24 @@
+import { atom, useSetAtom } from 'jotai';
+import { useNavigation } from '../../navigation/navigation';
+import type { EditablePhoto } from './blurSpots';
+
+/** What the blur editor works on. A route holds plain values, so this travels beside it. */
+export interface BlurSession {
+  /** One photo, or A and B. */
+  photos: EditablePhoto[];
+  confirmLabel: string;
+  onChange?: (photo: EditablePhoto) => void;
+  /** Called once the editor has closed by its main button. */
+  onConfirm?: (photo: EditablePhoto) => void;
+}
+
+export const blurSessionAtom = atom<BlurSession | null>(null);
+
+export function useOpenBlurEditor(): (session: BlurSession, photoIndex: number) => void {
+  const setSession = useSetAtom(blurSessionAtom);
+  const { openScreen } = useNavigation();
+  return (session, photoIndex) => {
+    setSession(session);
+    openScreen({ name: 'blurEditor', photoIndex });
+  };
+}

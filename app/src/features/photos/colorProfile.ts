@@ -1,0 +1,80 @@
+import type { SkColorFilter } from '@shopify/react-native-skia';
+import { range, sum } from 'es-toolkit';
+import type { SkiaApi } from '../../device/photos';
+
+// Skia's CPU surface has no colour space on a phone, so it would copy Display P3 values unconverted,
+// while its WebAssembly build converts them. Doing the conversion here gives both the same result.
+
+const segmentSignature = 'ICC_PROFILE\0';
+/** The signature is followed by a chunk index and a chunk count. */
+const segmentHeaderLength = segmentSignature.length + 2;
+const app2Marker = 0xffe2;
+const startOfScanMarker = 0xffda;
+const tagTableOffset = 128;
+const tagEntryLength = 12;
+
+/** From the ICC connection space (XYZ, D50) to linear sRGB. */
+const xyzToSrgb = [
+  [3.1338561, -1.6168667, -0.4906146],
+  [-0.9787684, 1.9161415, 0.033454],
+  [0.0719453, -0.2289914, 1.4052427],
+];
+
+export function readAscii(bytes: Uint8Array, offset: number, length: number): string {
+  return String.fromCharCode(...bytes.subarray(offset, offset + length));
+}
+
+/** Big-endian, and signed at a `length` of 4. Bytes past the end are left out. */
+function readInteger(bytes: Uint8Array, offset: number, length: 2 | 4): number {
+  return bytes.subarray(offset, offset + length).reduce((value, byte) => (value << 8) | byte, 0);
+}
+
+function findProfileSegment(jpeg: Uint8Array): Uint8Array | null {
+  let offset = 2;
+  while (jpeg[offset] === 0xff && readInteger(jpeg, offset, 2) !== startOfScanMarker) {
+    const endOffset = offset + 2 + readInteger(jpeg, offset + 2, 2);
+    const segment = jpeg.subarray(offset + 4, endOffset);
+    const hasSignature = readAscii(segment, 0, segmentSignature.length) === segmentSignature;
+    if (readInteger(jpeg, offset, 2) === app2Marker && hasSignature) return segment;
+    offset = endOffset;
+  }
+  return null;
+}
+
+/** The XYZ values of one primary, or null if the profile has no tag named `tagName`. */
+function readPrimary(profile: Uint8Array, tagName: string): number[] | null {
+  const firstEntryOffset = tagTableOffset + 4;
+  const tableLength = readInteger(profile, tagTableOffset, 4) * tagEntryLength;
+  const endOffset = Math.min(firstEntryOffset + tableLength, profile.length);
+  const entryOffset = range(firstEntryOffset, endOffset, tagEntryLength).find(
+    (offset) => readAscii(profile, offset, 4) === tagName,
+  );
+  if (entryOffset === undefined) return null;
+  const valuesOffset = readInteger(profile, entryOffset + 4, 4) + 8;
+  return range(3).map((index) => readInteger(profile, valuesOffset + 4 * index, 4) / 2 ** 16);
+}
+
+/**
+ * Blanks a JPEG's RGB colour profile in `bytes`, and returns the filter that converts its pixels to
+ * sRGB, assuming the sRGB tone curve. Returns null, and changes nothing, for any other file.
+ */
+export function extractColorFilter(skia: SkiaApi, bytes: Uint8Array): SkColorFilter | null {
+  const segment = findProfileSegment(bytes);
+  if (!segment) return null;
+  const profile = segment.subarray(segmentHeaderLength);
+  const primaries = ['rXYZ', 'gXYZ', 'bXYZ'].map((tagName) => readPrimary(profile, tagName));
+  if (!primaries.every((primary) => primary !== null)) return null;
+  segment.fill(0);
+
+  const colorRows = xyzToSrgb.flatMap((row) => [
+    ...primaries.map((primary) => sum(row.map((weight, index) => weight * (primary[index] ?? 0)))),
+    0,
+    0,
+  ]);
+  const filters = skia.ColorFilter;
+  const matrixFilter = filters.MakeMatrix([...colorRows, 0, 0, 0, 1, 0]);
+  return filters.MakeCompose(
+    filters.MakeLinearToSRGBGamma(),
+    filters.MakeCompose(matrixFilter, filters.MakeSRGBToLinearGamma()),
+  );
+}
