@@ -1,1 +1,3 @@
-export const blockScreens = {};
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+
+export const blockScreens = { blockedUsers: BlockedUsersScreen };

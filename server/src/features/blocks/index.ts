@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { createBlockRoutes } from './routes';
 
-export const blocksFeature: Feature = {};
+export const blocksFeature: Feature = { createRoutes: createBlockRoutes };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { createFriendRoutes } from './routes';
 
-export const friendsFeature: Feature = {};
+export const friendsFeature: Feature = { createRoutes: createFriendRoutes };
