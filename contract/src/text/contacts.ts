@@ -20,18 +20,34 @@ function stripFormatting(text: string): string {
     .trim();
 }
 
+/** libphonenumber-js reads Arabic and Persian digits, but not those of South and Southeast Asia. */
+function convertDigits(text: string): string {
+  return text.replace(/(?=\p{Nd})[\u0966-\u17E9]/gu, (digit) => {
+    const codePoint = digit.charCodeAt(0);
+    // Zero's code point ends in hexadecimal 6 up to Sinhala, and in 0 from Thai on.
+    return String((codePoint % 16) - (codePoint < 0x0e00 ? 6 : 0));
+  });
+}
+
+/** Applied in order, to a number that is not valid as it was saved. */
+const numberCorrections: [RegExp, string][] = [
+  // Codes that withhold or show the caller's number.
+  [/^(\*67|\*82|[#*]31#)/, ''],
+  // `00` is the international prefix to most people, wherever their phone is.
+  [/^[^\d+]*00/, '+'],
+  // Mexico dropped the mobile prefix 1 in 2019, but saved numbers still have it.
+  [/\+\W*52\W*1/, '+52'],
+];
+
 /** Reads a number as people save it. A national number is read in `defaultCountry`. */
 export function parsePhoneContact(text: string, defaultCountry?: string): PhoneContact | null {
   const country = defaultCountry && isSupportedCountry(defaultCountry) ? defaultCountry : undefined;
-  const typed = stripFormatting(text);
-  const candidates = [
-    typed,
-    // `00` is the international prefix to most people, wherever their phone is.
-    typed.replace(/^\(?00/, '+'),
-    // Mexico dropped the mobile prefix 1 in 2019, but saved numbers still have it.
-    typed.replace(/^(\+|00)\W*52\W*1/, '+52'),
-  ];
-  const numbers = [...new Set(candidates)].map((value) =>
+  const savedText = convertDigits(stripFormatting(text));
+  const correctedText = numberCorrections.reduce(
+    (value, [pattern, replacement]) => value.replace(pattern, replacement),
+    savedText,
+  );
+  const numbers = [...new Set([savedText, correctedText])].map((value) =>
     parsePhoneNumberFromString(value, country),
   );
   const number =

@@ -1,0 +1,42 @@
+import type { Person } from '@pov/contract';
+import Share from 'lucide-react-native/icons/share';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { Button } from '../../ui/Button';
+import { layoutStyles, Row } from '../../ui/layout';
+import { useAddFriend, useRemoveFriend } from './friendMutations';
+import { useShareProfile } from './useShareProfile';
+
+/** The main action of a profile. */
+export function ProfileActions({ person }: { person: Person }) {
+  const { addFriend, addition } = useAddFriend();
+  const removal = useRemoveFriend();
+  const shareProfile = useShareProfile();
+  const additionProps = {
+    isBusy: addition.isPending,
+    disabled: removal.isPending,
+    onPress: () => addFriend(person.username),
+  };
+  const removalProps = {
+    isBusy: removal.isPending,
+    disabled: addition.isPending,
+    onPress: () => removal.mutate({ userId: person.id }),
+  };
+
+  switch (person.relationship) {
+    case 'none':
+      return <Button icon={UserRoundPlus} label="Add friend" {...additionProps} />;
+    case 'outgoing':
+      return <Button variant="secondary" label="Cancel request" {...removalProps} />;
+    case 'incoming':
+      return (
+        <Row gap="sm">
+          <Button variant="secondary" label="Decline" style={layoutStyles.fill} {...removalProps} />
+          <Button label="Accept" style={layoutStyles.fill} {...additionProps} />
+        </Row>
+      );
+    case 'self':
+      return <Button icon={Share} label="Share my profile" onPress={shareProfile} />;
+    case 'friend':
+      return null;
+  }
+}
