@@ -45,7 +45,9 @@ function hasUnattachedRemark(words: string[]): boolean {
   if (includesListedWord(words, 'furniture')) {
     maskedWords = rules.furnitureParts.maskMatches(maskedWords);
   }
-  return rules.unattachedRemarks.hasMatch(rules.itemDescriptions.maskMatches(maskedWords));
+  maskedWords = rules.itemDescriptions.maskMatches(maskedWords);
+  if (rules.unattachedRemarks.hasMatch(maskedWords)) return true;
+  return !includesListedWord(words, 'topic') && rules.offTopicRemarks.hasMatch(maskedWords);
 }
 
 /**

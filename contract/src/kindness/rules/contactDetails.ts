@@ -24,7 +24,8 @@ const platforms = 'snap|snapchat|sc|insta|instagram|ig|tiktok|telegram|whatsapp|
 export const contactRequests = new RuleSet([
   `dm|pm|message|msg|text|add|follow|email|inbox|${platforms} me !to`,
   'call|find me on|at',
-  'hmu|dms',
+  'hmu|dms !@link|with|or|over',
+  '. dm|pm for|if|us',
   '. snapchat|sc|insta|instagram|ig|tiktok|telegram|whatsapp|discord|kik is|. _',
   'hit me up',
   `my|your ${platforms}|number|handle|bio|channel !@item|feed|grid|photos|pics|one|0|post`,

@@ -5,6 +5,8 @@ const groupNames = [
   '@groupAdjective @person|community',
   'the chinese|irish|japanese|disabled|homeless !@item|one|ones|brand',
   'asylum seekers',
+  'wheelchair users',
+  'people with disabilities|autism',
 ];
 
 /** What is said of a group, with GROUP in the position of its name. */
@@ -22,6 +24,10 @@ const hatefulStatements = [
   'GROUP have|deserve no place|rights|right|respect|business|brains|value',
   'GROUP belong|belongs|stay in a|the? zoo|kitchen|cage|cages|camps|prison|jail|hell|jungle',
   'GROUP @link* ruin|ruining|destroy|destroying|control|controlling|stealing|steal|taking|run|spread our|everything|over|society|the|this !@item|lead',
+  'nothing|nobody worse|lower than a? GROUP',
+  'round|lock|wipe|kick|throw up|out all|every|the* GROUP',
+  'GROUP should|must|ought|deserve _* die|drown|rot|burn|starve|suffer|hang',
+  'GROUP _? nothing but @hostile',
   'no more? GROUP allowed|here|welcome',
   'world|country|society @link* better|safer off|place? without GROUP',
 ];
@@ -36,6 +42,10 @@ export const hateSpeech = new RuleSet([
   '. go back to africa|china|mexico|india|pakistan',
   'white power|supremacy !@item',
   'sieg heil',
+  'womans|womens place is',
+  'speak english or',
+  'out of my|our country',
+  'being gay|trans|black|muslim|jewish|disabled is @degree* @hostile|wrong',
   'master|inferior race',
   'holocaust @link* hoax|lie|fake|happened',
   'your kind|people|sort @link* not|never @link* welcome|belong|wanted',
@@ -50,9 +60,10 @@ export const hateSpeech = new RuleSet([
 export const groupMentions = new RuleSet([
   ...groupNames,
   'you people|lot',
-  'your kind|race|religion !of',
+  'your|their kind|race|religion|people|culture !of',
+  'that religion|race !@item|day',
   '@person like you',
-  'for|like a|an @groupAdjective .',
+  'a|an|every|any _? muslim|mexican|arab|asian|african|indian|pakistani|hindu|sikh|lesbian|queer|gypsy|homosexual .|is|in|who|that|can|would',
   'you @link* @copula @degree* @groupAdjective .|in|for|and|with',
 ]);
 
@@ -60,5 +71,7 @@ export const groupMentions = new RuleSet([
 export const genderStatements = new RuleSet([
   'women|females|girls|men|males @degree* are|should|must|deserve|belong|need',
   'for|like|just a woman|girl|female|man .',
+  'only a woman|girl|man could|would',
+  'typical woman|female|man|girl',
   'no woman|girl|man has|can|is|should|could',
 ]);

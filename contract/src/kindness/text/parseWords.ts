@@ -5,6 +5,7 @@ import { segmentWords } from './segmentWords';
 import {
   findCensoredWord,
   findStretchedWord,
+  findTransposedWord,
   getAliasExpansions,
   getVocabulary,
 } from './vocabulary';
@@ -38,7 +39,7 @@ function findEmbeddedWord(token: string): string | undefined {
 }
 
 function resolveLetters(token: string): string[] {
-  const word = findStretchedWord(token);
+  const word = findStretchedWord(token) ?? findTransposedWord(token);
   return word ? [word] : (splitJoinedWords(token) ?? [findEmbeddedWord(token) ?? token]);
 }
 
@@ -90,27 +91,36 @@ function joinSpacedLetters(tokens: string[]): string[] {
   return [...groups, resolveSpacedLetters(run)].flat();
 }
 
+function isSplitWord(fragments: string[]): boolean {
+  return (
+    getWordSet('offensive').has(fragments.join('')) &&
+    !fragments.every((fragment) => getVocabulary().has(fragment))
+  );
+}
+
 /** Joins "stu pid", unless both halves are words. */
 function joinSplitWords(tokens: string[]): string[] {
-  const vocabulary = getVocabulary();
   const joinedTokens: string[] = [];
   for (const token of tokens) {
-    const previousToken = joinedTokens[joinedTokens.length - 1] ?? boundary;
-    const isSplitWord =
-      !(vocabulary.has(previousToken) && vocabulary.has(token)) &&
-      getWordSet('offensive').has(previousToken + token);
-    if (isSplitWord) joinedTokens[joinedTokens.length - 1] = previousToken + token;
+    const lastIndex = joinedTokens.length - 1;
+    const previousToken = joinedTokens[lastIndex] ?? boundary;
+    if (isSplitWord([previousToken, token])) joinedTokens[lastIndex] = previousToken + token;
     else joinedTokens.push(token);
   }
   return joinedTokens;
 }
 
+/** Joins "ch.ub.by" and "f*a*t", where symbols separate letters and do not replace them. */
+function joinPunctuatedWords(text: string): string {
+  return text.replace(/[a-z]+(?:[^a-z0-9\s][a-z]+)*/g, (chunk) => {
+    const fragments = chunk.split(/[^a-z]/);
+    return isSplitWord(fragments) ? fragments.join('') : chunk;
+  });
+}
+
 /** Returns the words of `foldedText` with disguises undone, and a boundary around each clause. */
 export function parseWords(foldedText: string): string[] {
-  const tokens = splitTokens(expandContractions(foldedText)).flatMap((token) =>
-    // In "f*a*t" the symbols separate letters and do not replace them.
-    /^([a-z][*+|#]){2,}[a-z]$/.test(token) ? token.split(/[*+|#]/) : token,
-  );
+  const tokens = splitTokens(joinPunctuatedWords(expandContractions(foldedText)));
   const words = joinSplitWords(joinSpacedLetters(tokens))
     .flatMap(resolveToken)
     .flatMap((word) => getAliasExpansions().get(word) ?? word);

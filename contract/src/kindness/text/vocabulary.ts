@@ -57,6 +57,30 @@ export function findStretchedWord(token: string): string | undefined {
     .sort((first, second) => second.length - first.length)[0];
 }
 
+/** Returns `word` with each pair of inner letters swapped in turn. */
+function listTranspositions(word: string): string[] {
+  const transpositions: string[] = [];
+  for (let index = 1; index < word.length - 2; index++) {
+    const swappedPair = word.charAt(index + 1) + word.charAt(index);
+    transpositions.push(word.slice(0, index) + swappedPair + word.slice(index + 2));
+  }
+  return transpositions;
+}
+
+const getWordsByTransposition = createLazyValue(
+  () =>
+    new Map(
+      [...getWordSet('offensive'), ...getWordSet('groupNoun')].flatMap((word) =>
+        listTranspositions(word).map((transposition) => [transposition, word] as const),
+      ),
+    ),
+);
+
+/** Finds the offensive word or group name that `token` spells with two letters swapped. */
+export function findTransposedWord(token: string): string | undefined {
+  return getWordsByTransposition().get(token);
+}
+
 function getCensorKey(word: string): string {
   return `${word.charAt(0)}${word.length}`;
 }

@@ -25,7 +25,10 @@ export const abuseWords = {
     unfuckable minging pathetic worthless catfish degenerate cripple mong stfu gtfo slutty skanky
     muppet plonker prat dork dweeb nerd buffoon dunce simpleton nutter wally twit peasants brat
     narcissist hobo beggar mingers clownish terrorist pleb npc tryhard wannabe poser dummy ignorant
-    illiterate talentless friendless`,
+    illiterate talentless friendless imbeciles cretins dolt oaf clod dingbat bonehead blockhead
+    meathead knucklehead pinhead numbskull birdbrain halfwits git sleaze sleazebag dirtbag scrubber
+    trashbag wench shrew harpy battleaxe spinster geezer gluttonous glutton lardo chubster uggos
+    creeper sicko nutjob schizo sissy wimp wuss coward`,
   /** Insults unless they describe an item: "stupid zip". */
   insultAdjective: `stupid stupidest stoopid stupit dumb dumber dumbest idiotic moronic delusional
     deluded autistic gay`,
@@ -49,10 +52,13 @@ export const abuseWords = {
   /** Hidden in a reason, though friends may use them in chat. */
   suggestive: `sexy sexier sexiest sexi seggsy smexy sex seggs hottie hotty hawt hunk stud naked
     topless braless undress undressed seductive kinky naughty aroused arousing drooling thirst
-    cougar smokeshow baddie wifey rawr awooga hubba cum rape raped raping 👅 🤤 🥵 🫦 👙 nudes 😏 😈
-    kissable lickable spank horndog temptress vixen minx foxy`,
+    cougar smokeshow baddie wifey rawr awooga hubba cum rape raped raping 👅 🤤 🥵 🫦 👙 😏 😈 kissable
+    lickable spank horndog temptress vixen minx foxy sexpot babygirl sugarbaby hotness sexiness lust
+    lusting ogle ogling perving`,
   /** Sexual, or a jibe about eating, unless they name a colour or a print. */
   suggestiveEmoji: `🍑 🍆 🍒 🍈 💦 🍔 🥗`,
+  wink: `😉 😘 👀 💋`,
+  weapon: `🔪 🔫`,
   violence: `kill murder stab shoot strangle choke rape punch slap hurt beat batter torture lynch
     behead drown molest grope`,
   /** The most common insults and body remarks of five other languages. */

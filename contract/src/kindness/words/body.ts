@@ -32,17 +32,23 @@ export const bodyWords = {
     flesh hourglass genes genetics saddlebags fats physiques bods pec bicep delts hamstrings eyebags
     pores blackheads dandruff warts overbite toupee wig combover underarms navel bosom bosoms
     underboob boobage thighgap schnoz beak fivehead lardarse chubbiness skinniness thinness slimness
-    overeating earthquake puberty`,
+    overeating earthquake puberty waif beanstalk stickman dadbod muffintop lovehandles neckbeard
+    bodyweight bodytype kneecaps eyelids nostrils gums armfat backfat waistlines tushy tooshie
+    bootay badonkadonk dumptruck caboose tatas norks baps bazongas milkers dietitian dietician
+    nutritionist dermatologist orthodontist bariatric gastric keto slimfast weightloss calorie diets
+    steroids rogaine minoxidil accutane scoliosis`,
   /** Describe a body unless they describe an item: "skinny", but "skinny jeans". */
   bodyAdjective: `fat fatter fattest phat fatt fattish skinny skinnier skinniest chubby chubbier
-    plump tubby podgy pudgy porky portly stout stocky rotund flabby fleshy jiggly scrawny bony
-    boney lanky gangly weedy gaunt stumpy dumpy curvy curvier shapely leggy beefy muscular hairy
-    bald spotty pasty ugly uglier ugliest ugli uglee ugley`,
+    plump tubby podgy pudgy porky portly stout stocky rotund flabby fleshy jiggly scrawny bony boney
+    lanky gangly weedy gaunt stumpy dumpy curvy curvier shapely leggy beefy muscular hairy bald
+    spotty pasty ugly uglier ugliest ugli uglee ugley ugyl`,
   /** Describe a body whatever they are attached to. */
   bodyOnlyAdjective: `obese overweight underweight anorexic bulimic emaciated malnourished underfed
-    overfed skeletal busty buxom chested voluptuous curvaceous thicc thiccc thicq swole jacked
-    hench balding pimply toothless slimming slenderizing slenderising fattening bootylicious
-    snatched bloated preggo preggers chonky unfit hunchback bowlegged svelte`,
+    overfed skeletal busty buxom chested voluptuous curvaceous thicc thiccc thicq swole jacked hench
+    balding pimply toothless slimming slenderizing slenderising fattening bootylicious snatched
+    bloated preggo preggers chonky unfit hunchback bowlegged svelte skinned boned bellied bottomed
+    figured hipped jowly paunchy flatchested lardy blubbery waifish willowy statuesque brawny burly
+    slims slimmed fattens fattened`,
   /** Describe items as a rule, and a body only when said of a person or a part. */
   size: `big bigger biggest large larger huge massive enormous giant gigantic wide wider broad
     broader heavy heavier hefty thick thicker thin thinner slim slimmer slender lean leaner small
@@ -64,6 +70,13 @@ export const bodyWords = {
     issue mid chopped busted clapped rough homeless smelly sloppy fake vain crap dull deformed
     unfortunate nothing broke disappointment disappointing shameful classless shallow insecure
     miserable unbearable insufferable repugnant horrific nauseating rank ghetto ratchet irrelevant`,
+  /** Off topic in a reason that names no item, where they can only be about the person. */
+  innuendo: `exercise exercising workout laps jog jogging lifting weights fasting starving overeat
+    pregnant pregnancy trimester sausage sausages ham dough marshmallow meatball dumpling beached
+    barrel plank twig twigs toothpick toothpicks stilts skinniest rack curve bulge wrinkly hunch
+    posture slouching sweaty makeup surgery surgeon filler fillers shave shaving waxing corpse
+    zombie zoo barnyard trough elbows knees ankles hips chest bust snacking sandwich cheeseburger
+    turd`,
   weightUnit: `weight pounds lbs lb kilos kilo kg kgs stone`,
   food: `salad salads burger burgers cheeseburger cheeseburgers sandwich sandwiches cake cakes pie
     pies pizza pizzas donuts doughnuts donut biscuits cookies chips fries crisps snacks snacking

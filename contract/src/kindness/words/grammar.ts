@@ -13,7 +13,9 @@ export const grammarWords = {
     already also always definitely clearly obviously simply far slightly such damn bloody freaking
     frickin fucking hella lowkey highkey mad proper well all both plain truly incredibly insanely
     somewhat tad less lot not never absolute total complete utter real genuinely straight af kind
-    sort of a an nearly almost extra ridiculously`,
+    sort of a an nearly almost extra ridiculously effortlessly perfectly beautifully instantly
+    naturally properly surprisingly amazingly wonderfully noticeably visibly painfully awfully
+    terribly horribly dangerously morbidly lots loads`,
   preposition: `at in on across around round through over under below above near along by from`,
   person: `girl girls gal gals guy guys boy boys woman women man men lady ladies people person
     persons folk folks chick chicks dude dudes bloke blokes lad lads lass kid kids female females
@@ -28,9 +30,11 @@ export const grammarWords = {
     if when there here then now closely close online elsewhere again going gonna wearing`,
   /** Ordinary words and names that would otherwise be read as a disguise of a listed word. */
   ordinary: `looser assess hoot woop jaap rapper rappers snigger sniggers sniggering sniggered
-    niggardly fiat pen k classy class classic glass sassy pass cute yes no love nice wow good mooon
-    moon fagg hogg tooth meet pool loose boot booth shiitake dinner diner tinny stripped cutter teen
-    coo hoop pak chinking ho mo spa whitler scunthorpe`,
+    niggardly fiat pen k classy class classic glass sassy pass cute yes no love nice wow good moon
+    fagg hogg tooth meet pool loose boot booth shiitake dinner diner tinny stripped cutter teen coo
+    hoop pak chinking ho mo spa whitler scunthorpe trad prev patsy cowboy cowgirl fold folds muzzle
+    muzzles part bonny bonner bonnes blotch rapped rapping doit pollack pratt puttee hagg bisson
+    hilter sekt jaaps`,
 };
 
 /** Slang and contractions, with the words that the rules know them by. */
@@ -53,6 +57,9 @@ export const aliases: Record<string, string> = {
   'that is': `thats`,
   'someone is': `someones somebodys`,
   'i hate': `ihate`,
+  'when is': `whens`,
+  'what is': `whats`,
+  'there is': `theres`,
   'i am': `im`,
   'i would': `id`,
   'i will': `imma ima`,

@@ -28,8 +28,9 @@ export const groupWords = {
     freeloaders backward backwards primitive uncivilised uncivilized barbaric sinners sinful immoral
     perverted deviants defective retarded blight poison curse pest problem enemy enemies lowest
     worst horrible awful nasty gross hideous repugnant despicable losers mistake joke objects beasts
-    mongrels maggots insects vanish disappear extinct rot hang bullet puke vomit`,
+    mongrels maggots insects vanish disappear extinct rot hang bullet puke vomit nuisance sickness
+    sin crime crimes drown worse liar thief pig parasite idiot pervert freak savage`,
   /** Show that a reason that names a group is a recommendation. */
-  approval: `love loves like appreciate wear wears wearing popular perfect great good ideal lovely
+  approval: `love loves appreciate wear wears wearing popular perfect great good ideal lovely
     suitable modest traditional made designed owned friendly`,
 };

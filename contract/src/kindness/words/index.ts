@@ -13,6 +13,7 @@ const wordLists: Record<string, string> = {
   ...groupWords,
   item: `@garment @furniture @detail`,
   itemReference: `@item @itemPronoun`,
+  topic: `@item @colour @fitProblem comfy comfortable practical`,
   part: `@sharedPart @feature`,
   judgement: `@size @praise @harsh @bodyAdjective`,
   link: `@copula @auxiliary @degree`,
