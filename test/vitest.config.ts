@@ -11,9 +11,10 @@ export default defineConfig({
     hookTimeout: 180_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
     projects: [
+      { extends: true, test: { name: 'native', include: ['native/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'server', include: ['{contract,server,production,native}/**/*.test.ts'] },
+        test: { name: 'server', include: ['{contract,server,production}/**/*.test.ts'] },
       },
       {
         extends: true,

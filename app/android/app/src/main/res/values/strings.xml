@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PhotoOpinionVoting</string>
+    <string name="app_name">Should I?</string>
 </resources>

@@ -1,1 +1,0 @@
-export const serverUrl = 'http://localhost:3000';
