@@ -37,6 +37,7 @@ export const limits = {
   proUpheldReportDays: 90,
 
   circleMembers: 100,
+  circlesPerUser: 100,
   circleNameLength: 40,
   messageLength: 1000,
   pollMinOptions: 2,
@@ -44,11 +45,20 @@ export const limits = {
   pollOptionLength: 40,
   cartNoteLength: 80,
   cartItems: 200,
+  friends: 5000,
+  friendPageSize: 100,
+  openFriendRequests: 500,
+  friendRequestsPerDay: 200,
+  friendRequestsPerPerson: 3,
+  friendRequestsPerPersonDays: 30,
   contactHashesPerRequest: 1000,
   contactLookupsPerDay: 20_000,
   reportNoteLength: 500,
   evidenceRetentionDays: 365,
   suspendedContactRetentionDays: 730,
+  /** Longer than the week that a queued ask may wait offline with its photos already uploaded. */
+  unusedPhotoRetentionDays: 14,
+  accountPurgeDays: 30,
 
   socketFrameBytes: 4096,
   socketTopics: 200,

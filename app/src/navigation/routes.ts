@@ -18,6 +18,7 @@ export interface RouteParams {
   pointHistory: object;
   proPicker: { askId: string };
   proRequests: object;
+  proAnswer: { askId: string };
 
   friends: object;
   contactMatching: object;
@@ -26,6 +27,11 @@ export interface RouteParams {
   circle: { circleId: string };
   circleSettings: { circleId: string };
   circleInvite: { circleId: string };
+  circlePolls: { circleId: string };
+  circleCart: { circleId: string };
+  newPoll: { circleId: string };
+  newCartItem: { circleId: string };
+  cartComparison: { circleId: string; itemIds: string[] };
 
   settings: object;
   editProfile: object;
