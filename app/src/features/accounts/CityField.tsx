@@ -1,5 +1,6 @@
 import type { CityOption } from '@pov/contract';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useApiQuery } from '../../api/queries';
 import { ErrorText } from '../../ui/ErrorText';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
@@ -7,16 +8,22 @@ import { useSheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
 import { CitySearch } from './CitySearch';
+import { LocateCityButton } from './LocateCityButton';
 
 interface CityFieldProps {
   city: CityOption | null;
   error?: string | null;
+  /** For sign-up, when the server does not know the user's age yet. */
+  isAdult?: boolean;
   onChange: (city: CityOption) => void;
 }
 
-export function CityField({ city, error, onChange }: CityFieldProps) {
+export function CityField({ city, error, isAdult, onChange }: CityFieldProps) {
   const styles = useStyles();
   const { showSheet, closeSheet } = useSheet();
+  const user = useApiQuery('getMe', undefined, { enabled: false }).data;
+  // Teens are never asked for their location.
+  const offersLocation = user ? !user.isTeen : isAdult;
 
   function selectCity(selectedCity: CityOption): void {
     closeSheet();
@@ -35,6 +42,7 @@ export function CityField({ city, error, onChange }: CityFieldProps) {
         />
       </Column>
       <ErrorText message={error} />
+      {offersLocation && <LocateCityButton key={city?.id} onFound={onChange} />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { endpoints, hasErrorCode, type CityOption } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomInt } from 'es-toolkit';
 import { useState } from 'react';
+import { useServerConnection } from '../../api/ApiContext';
 import { useApiMutation } from '../../api/queries';
 import { useDevice } from '../../device/DeviceContext';
 import { Screen, ScrollBody } from '../../navigation/Screen';
@@ -13,6 +14,7 @@ import { TextField } from '../../ui/TextField';
 import { useBackButton } from '../../ui/useBackButton';
 import { CityField } from './CityField';
 import { storeCurrentUser } from './currentUser';
+import { isAdultOn } from './isAdultOn';
 import { suggestUsername } from './suggestUsername';
 import { TermsCheckbox } from './TermsCheckbox';
 import { useForgetAccount } from './useSignOut';
@@ -21,6 +23,7 @@ const signUpSchema = endpoints.signUp.input;
 
 export function ProfileStep({ birthDate, onBack }: { birthDate: string; onBack: () => void }) {
   const { getTimeZone } = useDevice();
+  const { getServerTime } = useServerConnection();
   const queryClient = useQueryClient();
   const forgetAccount = useForgetAccount();
   const [displayName, setDisplayName] = useState('');
@@ -92,7 +95,12 @@ export function ProfileStep({ birthDate, onBack }: { birthDate: string; onBack: 
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <CityField city={city} error={getFieldError('cityId')} onChange={setCity} />
+        <CityField
+          city={city}
+          isAdult={isAdultOn(birthDate, getServerTime())}
+          error={getFieldError('cityId')}
+          onChange={setCity}
+        />
         <TermsCheckbox
           isAccepted={acceptsTerms}
           error={getFieldError('acceptsTerms')}
