@@ -1,4 +1,5 @@
 import { Provider as AtomProvider } from 'jotai';
+import { AccountDataProvider } from './AccountDataProvider';
 import { AccountRoot } from './AccountRoot';
 import { ApiProvider } from './api/ApiProvider';
 import { LiveProvider } from './api/live';
@@ -15,9 +16,11 @@ export function SessionRoot({ serverUrl }: { serverUrl: string }) {
       <ApiProvider serverUrl={serverUrl}>
         <CrashBoundary>
           {session ? (
-            <LiveProvider session={session}>
-              <AccountRoot />
-            </LiveProvider>
+            <AccountDataProvider accountId={session.accountId}>
+              <LiveProvider session={session}>
+                <AccountRoot />
+              </LiveProvider>
+            </AccountDataProvider>
           ) : (
             <SignInFlow />
           )}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createPhoto } from '../support/photos';
 import { createFakeNetwork } from './createFakeNetwork';
 import { loadSkia } from './loadSkia';
@@ -34,16 +35,9 @@ function createSecretStore() {
   };
 }
 
-function createFileStore() {
-  const { entries, getItem, setItem, removeItem, getAllKeys } = createStorage();
-  return {
-    entries,
-    readFile: async (name) =>
-      (await getItem(name)) ?? Promise.reject(new Error(`File ${name} does not exist.`)),
-    writeFile: setItem,
-    deleteFile: removeItem,
-    listFiles: getAllKeys,
-  };
+function createFileStore(network) {
+  const storage = createStorage();
+  return { entries: storage.entries, ...createKeyValueFileStore(storage, network) };
 }
 
 /** Each permission starts as not yet asked. A request is granted unless `statuses` has it blocked. */
@@ -85,11 +79,12 @@ function createPushReceiver() {
 
 /** A phone in memory. Launching the app again with the same device is a restart. */
 export function createFakeDevice() {
+  const network = createFakeNetwork();
   return {
-    network: createFakeNetwork(),
+    network,
     storage: createStorage(),
     secretStore: createSecretStore(),
-    files: createFileStore(),
+    files: createFileStore(network),
     permissions: createPermissions(),
     links: createLinks(),
     push: createPushReceiver(),
@@ -97,7 +92,11 @@ export function createFakeDevice() {
     loadSkia,
     locator: { getCoarseLocation: jest.fn(async () => ({ latitude: 38.71, longitude: -9.14 })) },
     contactBook: { listEntries: jest.fn(async () => []) },
-    sharing: { shareText: jest.fn(async () => {}), shareDownload: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareDownload: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
+    },
     createId: () => randomUUID(),
     getCountry: () => 'US',
     getTimeZone: () => 'UTC',

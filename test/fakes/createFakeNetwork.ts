@@ -1,16 +1,33 @@
-import WebSocket from 'ws';
 import { getAdapter } from 'axios';
+import WebSocket from 'ws';
+import {
+  createNetworkError,
+  createSimulatedNetwork,
+} from '../../dev/preview/device/createSimulatedNetwork';
 
-/** A real connection, which a test can take away by setting `isReachable`. */
+/**
+ * A real connection that a test can disturb:
+ * - `setConnection('offline')` cuts requests and sockets, and tells the app, as the radio would.
+ * - `isReachable = false` makes requests fail with no warning.
+ * - `interceptRequest(config, sendRequest)` decides the fate of each request.
+ *
+ * `requests` holds the axios config of each request that reached the server.
+ */
 export function createFakeNetwork() {
+  function sendRequest(config) {
+    if (!network.isReachable) return Promise.reject(createNetworkError(config));
+    network.requests.push(config);
+    return getAdapter('fetch')(config);
+  }
+
   const network = {
     isReachable: true,
-    httpAdapter: (config) =>
-      network.isReachable
-        ? getAdapter('fetch')(config)
-        : Promise.reject(Object.assign(new Error('Network Error'), { config })),
-    createSocket: (url) => new WebSocket(url),
-    addConnectionListener: () => () => {},
+    requests: [],
+    interceptRequest: (_config, send) => send(),
+    ...createSimulatedNetwork(
+      (config) => network.interceptRequest(config, () => sendRequest(config)),
+      (url) => new WebSocket(url),
+    ),
   };
   return network;
 }

@@ -1,17 +1,20 @@
 import {
   focusManager,
   MutationCache,
+  onlineManager,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
 import { useShowToast } from '../ui/Toast';
 import { ApiContext } from './ApiContext';
+import { useConnectivityProbe } from './connectivity';
 import { createServerConnection } from './createServerConnection';
 import { describeError } from './describeError';
 import { useSession } from './session';
+import { useAppStateChange } from './useAppStateChange';
+import { useRevokeEndedSession } from './useRevokeEndedSession';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -20,11 +23,19 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** A response that leaves memory also leaves the stored cache. */
+const unusedQueryLifetimeMs = 24 * 60 * 60_000;
+
 function createQueryClient(showToast: (message: string) => void): QueryClient {
   return new QueryClient({
     // The API client has already retried whatever got no response.
     defaultOptions: {
-      queries: { retry: false, networkMode: 'always' },
+      queries: {
+        retry: false,
+        networkMode: 'always',
+        gcTime: unusedQueryLifetimeMs,
+        refetchOnReconnect: ({ state }) => state.status === 'error' && 'always',
+      },
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
@@ -38,7 +49,7 @@ function createQueryClient(showToast: (message: string) => void): QueryClient {
 /** The client and the query cache of one session, or of none. */
 export function ApiProvider({ serverUrl, children }: { serverUrl: string; children: ReactNode }) {
   const { network } = useDevice();
-  const { session, endSession } = useSession();
+  const { session, expireSession } = useSession();
   const showToast = useShowToast();
   const [queryClient] = useState(() => createQueryClient(showToast));
   const [connection] = useState(() =>
@@ -46,19 +57,21 @@ export function ApiProvider({ serverUrl, children }: { serverUrl: string; childr
       serverUrl,
       network,
       token: session?.token,
-      onSessionExpired: () => void endSession('Please sign in again.'),
+      onSessionExpired: () => void expireSession(),
     }),
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    // A new connection counts as online until one of its requests gets no response.
+    onlineManager.setOnline(true);
     return () => {
-      subscription.remove();
+      connection.close();
       queryClient.clear();
     };
-  }, [queryClient]);
+  }, [connection, queryClient]);
+  useAppStateChange((isActive) => focusManager.setFocused(isActive));
+  useConnectivityProbe(connection.api);
+  useRevokeEndedSession(connection);
 
   return (
     <ApiContext value={connection}>

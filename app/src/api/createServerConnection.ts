@@ -1,4 +1,5 @@
 import { createApiClient } from '@pov/contract';
+import { onlineManager } from '@tanstack/react-query';
 import type { Network } from '../device/network';
 import type { ServerConnection } from './ApiContext';
 
@@ -6,26 +7,39 @@ interface ConnectionOptions {
   serverUrl: string;
   network: Network;
   token: string | undefined;
+  retryDelayMs?: number;
   onSessionExpired: () => void;
 }
 
+/** A client whose responses set the clock offset and the online state, until it is closed. */
 export function createServerConnection({
-  serverUrl,
   network,
-  token,
   onSessionExpired,
-}: ConnectionOptions): ServerConnection {
-  let clockOffsetMs = 0;
+  ...clientOptions
+}: ConnectionOptions): ServerConnection & { close: () => void } {
+  const clock = { offsetMs: 0 };
+  let isClosed = false;
   const api = createApiClient({
-    serverUrl,
-    token,
+    ...clientOptions,
     adapter: network.httpAdapter,
     onResponse(serverTimeMs) {
-      clockOffsetMs = serverTimeMs - Date.now();
+      clock.offsetMs = serverTimeMs - Date.now();
+      if (!isClosed) onlineManager.setOnline(true);
     },
     onError({ code }) {
+      if (isClosed) return;
+      if (code === 'unreachable') onlineManager.setOnline(false);
       if (code === 'signed_out') onSessionExpired();
     },
   });
-  return { serverUrl, api, getServerTime: () => Date.now() + clockOffsetMs };
+
+  return {
+    serverUrl: clientOptions.serverUrl,
+    api,
+    clock,
+    getServerTime: () => Date.now() + clock.offsetMs,
+    close() {
+      isClosed = true;
+    },
+  };
 }

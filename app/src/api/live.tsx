@@ -1,9 +1,15 @@
 import { LiveClient, type LiveClientEvent, type Topic } from '@pov/contract';
-import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useDevice } from '../device/DeviceContext';
 import { createRequiredContext } from '../state/createRequiredContext';
 import { useServerConnection } from './ApiContext';
+import { probeServer } from './connectivity';
 import { getQueryResource, invalidateResource } from './queries';
 import type { Session } from './session';
 
@@ -35,7 +41,7 @@ function applyEvent(queryClient: QueryClient, userTopic: Topic, event: LiveClien
 /** Keeps one socket open, and keeps the query cache in step with its events. */
 export function LiveProvider({ session, children }: { session: Session; children: ReactNode }) {
   const { network } = useDevice();
-  const { serverUrl } = useServerConnection();
+  const { serverUrl, api } = useServerConnection();
   const queryClient = useQueryClient();
   const [client] = useState(
     () => new LiveClient({ serverUrl, token: session.token, createSocket: network.createSocket }),
@@ -48,16 +54,18 @@ export function LiveProvider({ session, children }: { session: Session; children
       client.addListener((event) => applyEvent(queryClient, userTopic, event)),
       // The system drops a background app's socket without telling it.
       focusManager.subscribe((isFocused) => isFocused && client.connect()),
-      network.addConnectionListener(
-        (isConnected) => isConnected && !client.isConnected && client.connect(),
-      ),
+      onlineManager.subscribe((isOnline) => isOnline && !client.isConnected && client.connect()),
+      // The socket is often the first to notice that the connection has gone or come back.
+      client.addListener(({ type }) => {
+        if (type === (onlineManager.isOnline() ? 'disconnected' : 'ready')) void probeServer(api);
+      }),
     ];
     client.connect();
     return () => {
       cleanups.forEach((cleanup) => cleanup());
       client.disconnect();
     };
-  }, [client, network, queryClient, session.accountId]);
+  }, [api, client, queryClient, session.accountId]);
 
   return <LiveContext value={client}>{children}</LiveContext>;
 }

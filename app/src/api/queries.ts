@@ -1,5 +1,6 @@
 import {
   endpoints,
+  hasErrorCode,
   type Endpoint,
   type EndpointName,
   type Input,
@@ -65,7 +66,12 @@ export function useApiQuery<Name extends EndpointName>(
   const api = useApi();
   return useQuery<Output<Name>>({
     queryKey: buildQueryKey(name, input),
-    queryFn: () => api[name](input),
+    queryFn: ({ client, queryKey }) =>
+      api[name](input).catch((error: unknown) => {
+        // A failed refetch must not bring back cached data that the server has said is gone.
+        const previousError = client.getQueryState(queryKey)?.error;
+        throw hasErrorCode(previousError, 'not_found') ? previousError : error;
+      }),
     ...options,
   });
 }
@@ -79,7 +85,8 @@ export function useApiPages<Name extends PagedEndpointName>(
   const api = useApi();
   const queryOptions: PagedQueryOptions<Output<Name>> = {
     queryKey: buildQueryKey(name, input),
-    queryFn: ({ pageParam }) => api[name]({ ...input, cursor: pageParam }),
+    // The first page's cursor comes back from the stored cache as null.
+    queryFn: ({ pageParam }) => api[name]({ ...input, cursor: pageParam ?? undefined }),
     initialPageParam: undefined,
     getNextPageParam: (page) => (page as Page<unknown>).cursor,
     ...options,

@@ -1,4 +1,11 @@
-export type PermissionName = 'camera' | 'library' | 'contacts' | 'location' | 'notifications';
+export const permissionNames = [
+  'camera',
+  'library',
+  'contacts',
+  'location',
+  'notifications',
+] as const;
+export type PermissionName = (typeof permissionNames)[number];
 
 /** `denied` can still be requested. `blocked` changes only in the system's settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';

@@ -25,8 +25,14 @@ interface LiveClientOptions {
 }
 
 const responseTimeoutMs = 10_000;
-const minReconnectDelayMs = 500;
-const maxReconnectDelayMs = 15_000;
+const minBackoffDelayMs = 500;
+const maxBackoffDelayMs = 15_000;
+
+/** Doubles with each failure. Its jitter spreads the reconnects that follow a server restart. */
+export function getBackoffDelayMs(failureCount: number): number {
+  const delayMs = Math.min(minBackoffDelayMs * 2 ** failureCount, maxBackoffDelayMs);
+  return delayMs * (0.5 + Math.random() / 2);
+}
 
 /** A socket that authenticates, keeps its subscriptions across reconnects and detects silence. */
 export class LiveClient {
@@ -111,10 +117,8 @@ export class LiveClient {
 
   private scheduleReconnect(closeCode?: number): void {
     this.disconnect();
-    const delayMs = Math.min(minReconnectDelayMs * 2 ** this.failureCount, maxReconnectDelayMs);
+    this.setTimer(() => this.connect(), getBackoffDelayMs(this.failureCount));
     this.failureCount += 1;
-    // Jitter spreads the reconnects that follow a server restart.
-    this.setTimer(() => this.connect(), delayMs * (0.5 + Math.random() / 2));
     this.emitEvent({ type: 'disconnected', isUnauthorized: closeCode === unauthorizedCloseCode });
   }
 

@@ -1,14 +1,12 @@
+import { getAdapter } from 'axios';
 import type { Network } from '../../../app/src/device/network';
-import { readConditions } from './conditions';
+import { addConditionsListener, readConditions } from './conditions';
+import { createSimulatedNetwork } from './createSimulatedNetwork';
 
 export function createNetwork(phoneId: string): Network {
-  return {
-    httpAdapter: 'xhr',
-    createSocket: (url) => new WebSocket(url),
-    addConnectionListener(listener) {
-      const reportConnection = () => listener(readConditions(phoneId).connection !== 'offline');
-      addEventListener('online', reportConnection);
-      return () => removeEventListener('online', reportConnection);
-    },
-  };
+  const network = createSimulatedNetwork(getAdapter('xhr'), (url) => new WebSocket(url));
+  const applyConditions = () => network.setConnection(readConditions(phoneId).connection);
+  applyConditions();
+  addConditionsListener(phoneId, applyConditions);
+  return network;
 }

@@ -3,9 +3,12 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../../../app/src/device/permissions';
-import { readConditions } from './conditions';
+import { addConditionsListener, readConditions } from './conditions';
 
 export function createPermissions(phoneId: string): Permissions {
+  // To the app, a change looks like a return from the system's settings.
+  addConditionsListener(phoneId, () => document.dispatchEvent(new Event('visibilitychange')));
+
   function getStatus(name: PermissionName): Promise<PermissionStatus> {
     return Promise.resolve(
       readConditions(phoneId).deniedPermissions.includes(name) ? 'blocked' : 'granted',

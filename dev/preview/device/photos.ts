@@ -22,10 +22,22 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
+/** A phone's picker converts HEIC and AVIF to JPEG. This does so where the browser can decode them. */
+async function convertToJpeg(file: File): Promise<Blob> {
+  const isHeif = (await file.slice(4, 8).text()) === 'ftyp';
+  const bitmap = isHeif && (await createImageBitmap(file).catch(() => null));
+  if (!bitmap) return file;
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
+}
+
 /** Both the camera and the library are the browser's file dialog. */
 export const photoPicker: PhotoPicker = {
   async pickPhoto() {
     const file = await chooseFile();
-    return file ? fromByteArray(new Uint8Array(await file.arrayBuffer())) : null;
+    if (!file) return null;
+    const photo = await convertToJpeg(file);
+    return fromByteArray(new Uint8Array(await photo.arrayBuffer()));
   },
 };

@@ -5,6 +5,7 @@ import { writeSession } from '../../../app/src/api/session';
 import { demoPeople } from '../../seed/demoPeople';
 import { sendLinkToPhone } from '../device/links';
 import { createStores } from '../device/storage';
+import { ConditionControls } from './ConditionControls';
 import { fetchSentMessages } from './sentMessages';
 
 /** Takes the same steps as a person: asks for a code, reads it and enters it. */
@@ -51,6 +52,7 @@ export function Phone({ phoneId }: { phoneId: string }) {
       </div>
       {signIn.error && <p role="alert">{signIn.error.message}</p>}
       <iframe key={launchCount} title={`Phone ${phoneId}`} src={`/phone?id=${phoneId}`} />
+      <ConditionControls phoneId={phoneId} />
     </section>
   );
 }

@@ -66,7 +66,7 @@ select {
 }
 .phone iframe {
   width: 390px;
-  height: clamp(640px, 100vh - 150px, 820px);
+  height: clamp(640px, 100vh - 190px, 820px);
   border: 6px solid light-dark(#1b1720, #38313f);
   border-radius: 30px;
 }
@@ -77,6 +77,31 @@ select {
 .controls select {
   flex: 1;
   min-width: 0;
+}
+.conditions fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 8px;
+  margin: 0 0 4px;
+  padding: 0 6px;
+  border: 0;
+  font-size: 12px;
+}
+.conditions legend {
+  padding: 0;
+  color: var(--muted);
+  font-weight: 600;
+}
+.conditions label {
+  display: flex;
+  align-items: center;
+  gap: 3px;
+  min-height: 24px;
+  cursor: pointer;
+}
+.conditions input {
+  margin: 0;
+  accent-color: var(--accent);
 }
 .codes {
   display: grid;

@@ -1,10 +1,15 @@
 import type { Ask } from '@pov/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Rocket from 'lucide-react-native/icons/rocket';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../api/connectivity';
 import { useServerTime } from '../../api/useServerTime';
 import { Icon } from '../../ui/Icon';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 import { PersonRow } from '../accounts/PersonRow';
+import { OverlayLabel } from '../photos/OverlayLabel';
 import { VotePanel } from '../votes/VotePanel';
 import { AskMenuButton } from './AskMenuButton';
 import { AskPhotos } from './AskPhotos';
@@ -20,6 +25,16 @@ function BoostLabel({ boostedUntil }: { boostedUntil: string }) {
         Boosted
       </Text>
     </Row>
+  );
+}
+
+/** Drawn over the photo, so that no card changes height when the connection does. */
+function OfflineLabel() {
+  if (useIsOnline()) return null;
+  return (
+    <View style={styles.offlineLabel}>
+      <OverlayLabel icon={CloudOff} text="offline" />
+    </View>
   );
 }
 
@@ -43,9 +58,16 @@ export function AskCard({ ask, onOpen, onReasonFocus }: AskCardProps) {
       <Text role={onOpen ? 'link' : 'heading'} variant="heading" onPress={onOpen}>
         {ask.question}
       </Text>
-      <AskPhotos ask={ask} />
+      <View>
+        <AskPhotos ask={ask} />
+        <OfflineLabel />
+      </View>
       {/* Lists reuse a card for another ask, which must not inherit a half-typed reason. */}
       <VotePanel key={ask.id} ask={ask} onReasonFocus={onReasonFocus} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  offlineLabel: { position: 'absolute', top: spacing.sm, right: spacing.sm, pointerEvents: 'none' },
+});

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles, Row } from '../../ui/layout';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { getPhotoBadge } from '../photos/getPhotoBadge';
 import { ServerPhoto, useOpenPhotos } from '../photos/ServerPhoto';
 
 const sides = ['a', 'b'] as const;
@@ -28,7 +29,7 @@ export function AskPhotos({ ask, height }: { ask: Ask; height?: number }) {
   return (
     <Row gap="sm">
       {photoUrls.map((photoUrl, index) => {
-        const badge = ask.kind === 'ab' ? sides[index]?.toUpperCase() : undefined;
+        const badge = getPhotoBadge(index, photoUrls.length);
         return (
           <Touchable
             key={index}

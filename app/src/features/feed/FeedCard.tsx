@@ -7,6 +7,13 @@ import { Card } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
 import { useListedAsk } from '../asks/askCache';
 import { AskCard } from '../asks/AskCard';
+import { useOutboxEntry } from '../outbox/useOutbox';
+
+function GoneAskNotice({ askId }: { askId: string }) {
+  const failure = useOutboxEntry('vote', askId)?.failure;
+  if (!failure) return <EmptyState icon={Hourglass} title="This ask is no longer open." />;
+  return <EmptyState icon={Hourglass} title={failure.message} detail="Your vote wasn't counted." />;
+}
 
 interface FeedCardProps {
   listedAsk: Ask;
@@ -22,7 +29,7 @@ export const FeedCard = memo(function FeedCard({ listedAsk, onReasonFocus }: Fee
   if (!ask)
     return (
       <Card style={{ minHeight: height }}>
-        <EmptyState icon={Hourglass} title="This ask is no longer open." />
+        <GoneAskNotice key={listedAsk.id} askId={listedAsk.id} />
       </Card>
     );
   return (

@@ -1,5 +1,6 @@
 import type { Ask, FeedTab } from '@pov/contract';
 import type { FlashListRef } from '@shopify/flash-list';
+import { onlineManager } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -10,6 +11,8 @@ import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
 import { FeedCard } from './FeedCard';
 import { useFeed } from './useFeed';
+import { usePrefetchPhotos } from './usePrefetchPhotos';
+import { useReturnAfterAbsence } from './useReturnAfterAbsence';
 
 export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
   const store = useStore();
@@ -23,6 +26,9 @@ export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     void refreshFeed();
   }
+
+  usePrefetchPhotos(query.data?.pages);
+  useReturnAfterAbsence(() => onlineManager.isOnline() && restartFeed());
 
   const handleTabReselection = useEffectEvent(() => {
     if (isFocused) restartFeed();

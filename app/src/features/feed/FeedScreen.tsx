@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { Touchable } from '../../ui/Touchable';
 import { useCurrentUser } from '../accounts/currentUser';
+import { OutboxButton } from '../outbox/OutboxButton';
 import { FeedList } from './FeedList';
 
 export function FeedScreen() {
@@ -22,6 +23,7 @@ export function FeedScreen() {
 
   const actions = (
     <>
+      <OutboxButton />
       <Touchable
         label={formatCount(points, 'point')}
         onPress={() => openScreen({ name: 'pointHistory' })}

@@ -1,1 +1,3 @@
-export const outboxScreens = {};
+import { OutboxScreen } from './OutboxScreen';
+
+export const outboxScreens = { outbox: OutboxScreen };

@@ -1,25 +1,25 @@
-import { resolvePhotoUrl } from '@pov/contract';
-import { useServerConnection } from '../../api/ApiContext';
 import { useNavigation } from '../../navigation/navigation';
 import { PhotoFrame, type PhotoFrameProps } from './PhotoFrame';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { useCachedPhoto } from './useCachedPhoto';
 
 /** A photo at a card's size, from an address that the API gave. */
 export function ServerPhoto({
   photoUrl,
+  children,
   ...props
 }: Omit<PhotoFrameProps, 'uri'> & { photoUrl: string }) {
-  const { serverUrl } = useServerConnection();
-  return <PhotoFrame uri={resolvePhotoUrl(serverUrl, photoUrl, 'card')} {...props} />;
+  const { uri, isError } = useCachedPhoto(photoUrl, 'card');
+  return (
+    <PhotoFrame uri={uri} {...props}>
+      {isError && <PhotoPlaceholder />}
+      {children}
+    </PhotoFrame>
+  );
 }
 
 /** Returns the function that opens one photo, or A and B, full screen. */
 export function useOpenPhotos(): (photoUrls: string[], initialIndex: number) => void {
-  const { serverUrl } = useServerConnection();
   const { openScreen } = useNavigation();
-  return (photoUrls, initialIndex) =>
-    openScreen({
-      name: 'photoViewer',
-      uris: photoUrls.map((url) => resolvePhotoUrl(serverUrl, url, 'full')),
-      initialIndex,
-    });
+  return (uris, initialIndex) => openScreen({ name: 'photoViewer', uris, initialIndex });
 }

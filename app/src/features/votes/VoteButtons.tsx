@@ -1,31 +1,47 @@
 import { voteLabels, type Ask, type Choice } from '@pov/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { atom, useSetAtom } from 'jotai';
 import Heart from 'lucide-react-native/icons/heart';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { useApiMutation } from '../../api/queries';
 import { useDevice } from '../../device/DeviceContext';
 import { Button } from '../../ui/Button';
 import { layoutStyles, Row } from '../../ui/layout';
-import { storeTally, storeVote } from '../asks/askCache';
+import type { Outbox } from '../outbox/openOutbox';
+import { useOutbox } from '../outbox/useOutbox';
+
+/** Counts taps on vote buttons, so that a feed can keep the card in place. */
+export const voteTapCountAtom = atom(0);
+
+function enqueueVote(outbox: Outbox, ask: Ask, vote: { id: string; choice: Choice }): void {
+  // A second tap can arrive before the buttons are replaced.
+  const isAlreadyQueued = outbox
+    .listEntries()
+    .some(({ item, failure }) => item.kind === 'vote' && item.askId === ask.id && !failure);
+  if (isAlreadyQueued) return;
+  // A failure to save shows on the card, as the entry's failure.
+  outbox
+    .enqueueItem({
+      ...vote,
+      kind: 'vote',
+      askId: ask.id,
+      question: ask.question,
+      queuedAtMs: Date.now(),
+    })
+    .catch(noop);
+}
 
 export function VoteButtons({ ask }: { ask: Ask }) {
-  const queryClient = useQueryClient();
-  const [voteId] = useState(useDevice().createId);
-  const voting = useApiMutation('castVote', {
-    invalidates: ['me', 'points'],
-    onSuccess({ vote, split }) {
-      storeTally(queryClient, split);
-      storeVote(queryClient, vote);
-    },
-  });
+  const { createId } = useDevice();
+  const outbox = useOutbox();
+  const setVoteTapCount = useSetAtom(voteTapCountAtom);
 
   function buildButtonProps(choice: Choice) {
     return {
-      disabled: voting.isPending,
-      isBusy: voting.isPending && voting.variables.choice === choice,
-      onPress: () => voting.mutate({ id: voteId, askId: ask.id, choice }),
       style: layoutStyles.fill,
+      onPress: () => {
+        setVoteTapCount((count) => count + 1);
+        enqueueVote(outbox, ask, { id: createId(), choice });
+      },
     };
   }
 

@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { useApi } from '../../api/ApiContext';
+import { Button } from '../../ui/Button';
+import { useShowConfirmation } from '../../ui/dialogs';
+import { Card, layoutStyles, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { EntryStatus } from './EntryStatus';
+import type { OutboxEntry, QueuedAsk } from './outboxItems';
+import { QueuedPhotos } from './QueuedPhotos';
+import { UploadProgress } from './UploadProgress';
+import { useEditQueuedAsk } from './useEditQueuedAsk';
+import { useOutbox } from './useOutbox';
+
+interface QueuedAskCardProps {
+  ask: QueuedAsk;
+  entry: OutboxEntry;
+  photoHeight: number;
+  /** Called once the ask has become the draft again. */
+  onEdit?: () => void;
+}
+
+export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCardProps) {
+  const api = useApi();
+  const outbox = useOutbox();
+  const showConfirmation = useShowConfirmation();
+  const editAsk = useEditQueuedAsk(onEdit);
+  const discarding = useMutation({ mutationFn: () => outbox.removeItem(ask) });
+  const posting = useMutation({
+    mutationFn: () => outbox.enqueueItem({ ...ask, queuedAtMs: Date.now() }),
+  });
+  // Any response puts the app online, which resumes the queue.
+  const probing = useMutation({ mutationFn: () => api.getHealth(undefined) });
+
+  function confirmDiscard(): void {
+    const mayBePosted = !entry.failure && ask.photos.every(({ uploadedId }) => uploadedId);
+    showConfirmation({
+      title: 'Discard this ask?',
+      message: mayBePosted
+        ? 'It may have been posted just before the connection dropped. If so, you can delete it from My asks.'
+        : "It won't be posted, and its photos are deleted from this app.",
+      confirmLabel: 'Discard ask',
+      isDestructive: true,
+      onConfirm: () => discarding.mutate(),
+    });
+  }
+
+  const buttonProps = { isCompact: true, style: layoutStyles.fill };
+  return (
+    <Card gap="md" role="article" aria-label={ask.question}>
+      <Text variant="heading">{ask.question}</Text>
+      <QueuedPhotos ask={ask} height={photoHeight} />
+      {!entry.failure && <UploadProgress askId={ask.id} />}
+      <EntryStatus entry={entry} />
+      {entry.failure && (
+        <Button
+          isCompact
+          label={entry.failure.code === 'overdue' ? 'Post now' : 'Try again'}
+          onPress={() => posting.mutate()}
+        />
+      )}
+      <Row gap="sm">
+        <Button {...buttonProps} variant="secondary" label="Discard" onPress={confirmDiscard} />
+        {entry.failure && (
+          <Button {...buttonProps} variant="secondary" label="Edit" onPress={() => editAsk(ask)} />
+        )}
+        {entry.status === 'waiting' && (
+          <Button
+            {...buttonProps}
+            variant="secondary"
+            label="Retry now"
+            isBusy={probing.isPending}
+            onPress={() => probing.mutate()}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
