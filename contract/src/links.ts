@@ -12,6 +12,8 @@ export const linkPaths = {
   friends: '/friends',
   circles: '/circles',
   circle: '/circles/:circleId',
+  circlePolls: '/circle-polls/:circleId',
+  circleCart: '/circle-cart/:circleId',
   proRequests: '/pro-requests',
   notifications: '/notifications',
 } as const;

@@ -15,4 +15,5 @@ export type Resource =
   | 'cart'
   | 'circleAsks'
   | 'messages'
+  | 'chats'
   | 'moderationQueue';

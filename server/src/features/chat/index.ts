@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { createChatRoutes } from './routes';
 
-export const chatFeature: Feature = {};
+export const chatFeature: Feature = { createRoutes: createChatRoutes };
