@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { useApiQuery } from './api/queries';
 import { SignUpFlow } from './features/accounts/SignUpFlow';
 import { useLiveTallies } from './features/asks/askCache';
+import { useCircleSync } from './features/circles/useCircleSync';
 import { SuspendedScreen } from './features/privacy/SuspendedScreen';
 import { MainTabs } from './MainTabs';
 import { useOpenPendingLink } from './navigation/PendingLink';
@@ -14,6 +15,7 @@ import { QueryPlaceholder } from './ui/states';
 
 const MemberApp = memo(function MemberApp() {
   useLiveTallies();
+  useCircleSync();
   useOpenPendingLink();
   return (
     <ScreenStack screens={screens}>

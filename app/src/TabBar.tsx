@@ -7,6 +7,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApiQuery } from './api/queries';
+import { useCircleBadgeCount } from './features/circles/useCircleList';
 import { activeTabAtom, tabReselectionCountAtom, useNavigation } from './navigation/navigation';
 import type { TabName } from './navigation/routes';
 import { Badge } from './ui/Badge';
@@ -56,6 +57,7 @@ export function TabBar() {
   const insets = useSafeAreaInsets();
   const { openScreen } = useNavigation();
   const unreadNotifications = useApiQuery('countUnreadNotifications', undefined).data;
+  const circleBadgeCount = useCircleBadgeCount();
   return (
     <Row
       role="navigation"
@@ -63,7 +65,12 @@ export function TabBar() {
     >
       <Row fills role="tablist">
         <TabButton name="feed" title="Feed" icon={House} />
-        <TabButton name="circles" title="Circles" icon={UsersRound} />
+        <TabButton
+          name="circles"
+          title="Circles"
+          icon={UsersRound}
+          unreadCount={circleBadgeCount}
+        />
       </Row>
       <IconButton
         icon={Plus}

@@ -11,6 +11,8 @@ import { useNavigation } from './navigation';
 
 interface ScreenProps {
   title: string;
+  /** Follows the title, in smaller type. */
+  subtitle?: string;
   /**
    * - `pushed`: has a back button.
    * - `modal`: has a close button.
@@ -27,7 +29,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, kind = 'pushed', onBack, actions, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  kind = 'pushed',
+  onBack,
+  actions,
+  footer,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { goBack } = useNavigation();
@@ -53,6 +63,9 @@ export function Screen({ title, kind = 'pushed', onBack, actions, footer, childr
           style={layoutStyles.fill}
         >
           {title}
+          {subtitle !== undefined && (
+            <Text variant="caption" color="muted">{` · ${subtitle}`}</Text>
+          )}
         </Text>
         {actions}
       </Row>

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Button } from './Button';
 import type { IconSource } from './Icon';
 import { Column } from './layout';
@@ -14,26 +14,29 @@ export interface MenuAction {
   onPress: () => unknown;
 }
 
-export function useShowMenu(): (title: string, actions: MenuAction[]) => void {
+export function useShowMenu(): (title: string, actions: MenuAction[], header?: ReactNode) => void {
   const { showSheet, closeSheet } = useSheet();
   return useCallback(
-    (title, actions) =>
+    (title, actions, header) =>
       showSheet(
         title,
-        <Column>
-          {actions.map(({ isDestructive, onPress, ...action }) => (
-            <ListRow
-              key={action.label}
-              {...action}
-              isAction
-              color={isDestructive ? 'danger' : 'text'}
-              onPress={() => {
-                closeSheet();
-                onPress();
-              }}
-            />
-          ))}
-        </Column>,
+        <>
+          {header}
+          <Column>
+            {actions.map(({ isDestructive, onPress, ...action }) => (
+              <ListRow
+                key={action.label}
+                {...action}
+                isAction
+                color={isDestructive ? 'danger' : 'text'}
+                onPress={() => {
+                  closeSheet();
+                  onPress();
+                }}
+              />
+            ))}
+          </Column>
+        </>,
       ),
     [showSheet, closeSheet],
   );

@@ -1,0 +1,30 @@
+import { atom } from 'jotai';
+
+export interface MessageDraft {
+  body: string;
+  replyToId: string | null;
+}
+
+export interface UnsentMessage extends MessageDraft {
+  id: string;
+  circleId: string;
+}
+
+/** By circle id. */
+export const messageDraftsAtom = atom<Record<string, MessageDraft>>({});
+
+/** Oldest first. A message leaves once the server has stored it, or the user discards it. */
+export const unsentMessagesAtom = atom<UnsentMessage[]>([]);
+
+export const discardMessageAtom = atom(null, (_get, set, messageId: string) => {
+  set(unsentMessagesAtom, (messages) => messages.filter(({ id }) => id !== messageId));
+});
+
+/** Error messages by circle id. A failure stops the whole room, so no message overtakes another. */
+export const sendFailuresAtom = atom<Record<string, string>>({});
+
+export const retryMessagesAtom = atom(null, (_get, set) => set(sendFailuresAtom, {}));
+
+export const isSocketDownAtom = atom(false);
+
+export const unsentMessageCountAtom = atom((get) => get(unsentMessagesAtom).length);

@@ -1,0 +1,113 @@
+import { formatCount, hasErrorCode, type Topic } from '@pov/contract';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useLiveEvents, useTopic } from '../../api/live';
+import { buildQueryKey, useApiQuery } from '../../api/queries';
+import { useNavigation } from '../../navigation/navigation';
+import { Screen } from '../../navigation/Screen';
+import { TopTabs } from '../../navigation/TopTabs';
+import { IconButton } from '../../ui/IconButton';
+import { QueryPlaceholder } from '../../ui/states';
+import { ChatTab } from '../chat/ChatTab';
+import { useChatSummary } from '../chat/useReadState';
+import { AsksTab } from './AsksTab';
+import { CartTab } from './cart/CartTab';
+import { PollsTab } from './polls/PollsTab';
+
+const tabComponents = { chat: ChatTab, polls: PollsTab, cart: CartTab, asks: AsksTab };
+type TabKey = keyof typeof tabComponents;
+
+const tabEndpointNames = ['listMessages', 'listPolls', 'listCartItems', 'listCircleAsks'] as const;
+
+function refetchTabs(queryClient: QueryClient, circleId: string): void {
+  for (const name of tabEndpointNames) {
+    const queryKey = buildQueryKey(name, { circleId });
+    // Invalidation alone would reuse a first fetch that is in flight, and so miss what followed it.
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
+  }
+}
+
+interface CircleScreenProps {
+  circleId: string;
+  initialTab?: TabKey;
+}
+
+function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
+  const queryClient = useQueryClient();
+  const [activeKey, setActiveKey] = useState(initialTab);
+  const unreadCount = useChatSummary(circleId)?.unreadCount ?? 0;
+  const topic: Topic = `circle_${circleId}`;
+
+  useTopic(topic);
+  // Events cover what follows a subscription, and this refetch covers what came before it.
+  useLiveEvents((event) => {
+    if (event.type === 'subscribed' && event.topic === topic) refetchTabs(queryClient, circleId);
+  });
+
+  function selectTab(key: TabKey): void {
+    Keyboard.dismiss();
+    setActiveKey(key);
+  }
+
+  return (
+    <TopTabs
+      tabs={[
+        {
+          key: 'chat',
+          title: activeKey !== 'chat' && unreadCount > 0 ? `Chat · ${unreadCount}` : 'Chat',
+        },
+        { key: 'polls', title: 'Polls' },
+        { key: 'cart', title: 'Cart' },
+        { key: 'asks', title: 'Asks' },
+      ]}
+      activeKey={activeKey}
+      onChange={selectTab}
+      renderTab={(key) => {
+        const Tab = tabComponents[key];
+        return <Tab circleId={circleId} />;
+      }}
+    />
+  );
+}
+
+export function CircleScreen({ circleId, initialTab }: CircleScreenProps) {
+  const { openScreen } = useNavigation();
+  const listedCircles = useApiQuery('listCircles', undefined, { refetchOnMount: false }).data;
+  const query = useApiQuery('getCircle', { circleId });
+  const circle = query.data ?? listedCircles?.items.find(({ id }) => id === circleId);
+
+  if (!circle || hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen title="Circle">
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={circle.name}
+      subtitle={formatCount(circle.memberCount, 'member')}
+      actions={
+        <IconButton
+          icon={Settings2}
+          label="Members and settings"
+          onPress={() => openScreen({ name: 'circleSettings', circleId })}
+        />
+      }
+    >
+      <CircleTabs circleId={circleId} initialTab={initialTab} />
+    </Screen>
+  );
+}
+
+export function CirclePollsScreen({ circleId }: { circleId: string }) {
+  return <CircleScreen circleId={circleId} initialTab="polls" />;
+}
+
+export function CircleCartScreen({ circleId }: { circleId: string }) {
+  return <CircleScreen circleId={circleId} initialTab="cart" />;
+}
