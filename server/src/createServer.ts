@@ -6,6 +6,7 @@ import type { Services } from './feature';
 import { features } from './features';
 import { createHttpServer } from './http/createHttpServer';
 import { createSigner } from './http/createSigner';
+import { redactError } from './http/redactError';
 import { registerErrorHandlers } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
 import { registerLiveChannel } from './live/registerLiveChannel';
@@ -32,10 +33,14 @@ export async function createServer({
 
   function reportError(error: unknown): void {
     server.log.error({ err: error }, 'unexpected error');
-    ports.monitor.captureError(error, 'server');
+    ports.monitor.captureError(redactError(error), 'server');
   }
 
-  const pool = createPool(databaseUrl, settings.databasePoolSize, reportError);
+  const pool = createPool(
+    databaseUrl,
+    { size: settings.databasePoolSize, queryTimeoutMs: settings.databaseQueryTimeoutMs },
+    reportError,
+  );
   const database = createDatabase(pool);
   const signer = createSigner(settings.secret);
   const services: Services = { database, settings, ports, signer, logger: server.log, reportError };

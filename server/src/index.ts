@@ -1,5 +1,7 @@
 export { createServer, type Server, type ServerOptions } from './createServer';
 export { parseDatabaseUrl } from './db/connection';
 export { migrateDatabase } from './db/migrateDatabase';
+export { setModeratorRole } from './db/setModeratorRole';
+export { redactError } from './http/redactError';
 export * from './ports';
 export * from './settings';

@@ -19,6 +19,7 @@ export interface Settings {
   /** Addresses or CIDR ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   databasePoolSize: number;
+  databaseQueryTimeoutMs: number;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -31,5 +32,6 @@ export const defaultSettings = {
   },
   trustedProxies: [],
   databasePoolSize: 10,
+  databaseQueryTimeoutMs: 60_000,
   logLevel: 'info',
 } satisfies Partial<Settings>;

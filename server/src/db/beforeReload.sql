@@ -4,21 +4,9 @@ set local search_path = app, pg_temp;
 set local check_function_bodies = off;
 set local client_min_messages = warning;
 
-do $$
-begin
-  if to_regrole('app_request') is null then
-    create role app_request nologin;
-  end if;
-exception when duplicate_object or unique_violation then
-  null; -- Roles are shared by a cluster, and another database's server created it first.
-end $$;
-
-do $$
-begin
-  if not pg_has_role('app_request', 'usage') then
-    grant app_request to current_user;
-  end if;
-end $$;
+-- Requests read this table first. Locking it first lets those in flight finish and makes new ones
+-- wait while they hold no other lock, which avoids most deadlocks with servers that still run.
+lock table sessions;
 
 -- `cascade` would miss policies that call no function, and it leaves grants on tables.
 do $$

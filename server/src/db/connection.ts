@@ -4,7 +4,10 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 
 export const schemaName = 'app';
 
+/** Also how long a request waits for a free connection of the pool. */
 const connectTimeoutMs = 5000;
+/** The system default of two hours would leave a dead LISTEN connection unnoticed. */
+const keepAliveDelayMs = 10_000;
 /** Compiling a plan takes longer than any query here takes to run. */
 const sessionOptions = `-c search_path=${schemaName},pg_temp -c timezone=UTC -c jit=off`;
 
@@ -26,16 +29,29 @@ export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
     options: `${config.options ?? ''} ${sessionOptions}`,
     connectionTimeoutMillis: connectTimeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: keepAliveDelayMs,
     types,
   };
 }
 
+interface PoolOptions {
+  size: number;
+  /** Without it, a query waits for as long as its connection stays open. */
+  queryTimeoutMs?: number;
+}
+
 export function createPool(
   databaseUrl: string,
-  size: number,
+  { size, queryTimeoutMs }: PoolOptions,
   reportError: (error: unknown) => void,
 ): pg.Pool {
-  const pool = new pg.Pool({ ...parseDatabaseUrl(databaseUrl), max: size });
+  const pool = new pg.Pool({
+    ...parseDatabaseUrl(databaseUrl),
+    max: size,
+    query_timeout: queryTimeoutMs,
+    // Releases the row locks of a server that lost its network inside a transaction.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+  });
   // Without both listeners, a lost connection ends the process.
   pool.on('error', reportError);
   pool.on('connect', (client) => client.on('error', reportError));

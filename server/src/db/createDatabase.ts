@@ -3,6 +3,7 @@ import { createApiError, type Access, type ErrorCode, type ErrorDetails } from '
 import { camelCase, mapKeys, memoize } from 'es-toolkit';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { isUnavailableError } from './isUnavailableError';
 
 export interface Session {
   /** The token's subject. An account and its user share this id. */
@@ -31,6 +32,11 @@ export interface Database {
   ): Promise<Result>;
 }
 
+/** The database is unreachable or overloaded, or no connection of the pool became free. */
+export class DatabaseUnavailableError extends Error {
+  override readonly name = 'DatabaseUnavailableError';
+}
+
 /** The SQLSTATE of `raise_refusal`. */
 const refusalState = 'RF001';
 
@@ -45,6 +51,8 @@ function translateError(error: unknown): never {
       JSON.parse(error.detail ?? '{}') as ErrorDetails,
     );
   }
+  if (isUnavailableError(error))
+    throw new DatabaseUnavailableError(String(error), { cause: error });
   throw error;
 }
 
@@ -83,15 +91,17 @@ export function createDatabase(pool: pg.Pool): Database {
   return {
     system: createQueries(pool),
     async runRequest(session, access, callback) {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(translateError);
       let isBroken = false;
       try {
         await client.query(buildBeginStatement(session, access)).catch(translateError);
         const result = await callback(createQueries(client));
-        await client.query('commit');
+        await client.query('commit').catch(translateError);
         return result;
       } catch (error) {
-        await client.query('rollback').catch(() => (isBroken = true));
+        // A rollback would queue behind a query that timed out. Closing the connection rolls back too.
+        isBroken = error instanceof DatabaseUnavailableError;
+        if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
         throw error;
       } finally {
         client.release(isBroken);

@@ -4,15 +4,17 @@ import { Logger, runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateTables } from 'node-pg-migrate';
 import { serverDirectory } from '../paths';
 import { createPool, schemaName } from './connection';
+import { ensureRequestRole } from './ensureRequestRole';
 import { reloadDefinitions } from './reloadDefinitions';
 
 /** Brings tables, functions and policies up to date. Safe when several servers start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   // A lost connection also rejects the running query, which is how the caller learns of it.
-  const pool = createPool(databaseUrl, 2, noop);
+  const pool = createPool(databaseUrl, { size: 2 }, noop);
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrate_database'))`);
+    await ensureRequestRole(client);
     await migrateJobQueue({ pgPool: pool, logger: new Logger(() => noop) });
     await migrateTables({
       dbClient: client,

@@ -1,11 +1,19 @@
 import { hash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { sortBy } from 'es-toolkit';
-import type pg from 'pg';
+import { retry, sortBy } from 'es-toolkit';
+import pg from 'pg';
 import { limits } from '@pov/contract';
 import { serverDirectory } from '../paths';
 import { schemaName } from './connection';
+
+interface SqlFile {
+  path: string;
+  text: string;
+}
+
+const deadlockState = '40P01';
+const deadlockRetryCount = 10;
 
 /** Any other file holds functions and triggers, and loads in phase 1. */
 const loadPhases: Record<string, number> = {
@@ -16,7 +24,7 @@ const loadPhases: Record<string, number> = {
 };
 
 /** Every SQL file under `src/`, by phase and then by path. */
-async function readDefinitions(): Promise<{ path: string; text: string }[]> {
+async function readDefinitions(): Promise<SqlFile[]> {
   const sourceDirectory = join(serverDirectory, 'src');
   const paths = await readdir(sourceDirectory, { recursive: true });
   const files = await Promise.all(
@@ -32,21 +40,40 @@ async function readDefinitions(): Promise<{ path: string; text: string }[]> {
   return sortBy([...files, limitsFile], [({ path }) => loadPhases[basename(path)] ?? 1, 'path']);
 }
 
-/** Replaces all functions, triggers, views, policies and grants in one transaction. */
-export async function reloadDefinitions(client: pg.ClientBase): Promise<void> {
-  const files = await readDefinitions();
-  const checksum = hash('sha256', files.map(({ text }) => text).join());
-  const { rows } = await client.query<{ checksum: string | null }>(
-    `select obj_description('${schemaName}'::regnamespace, 'pg_namespace') as checksum`,
+/** A restored dump has the checksum even where its grants were left out, hence the second test. */
+async function isLoaded(client: pg.ClientBase, checksum: string): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `select where obj_description('${schemaName}'::regnamespace, 'pg_namespace') = $1
+       and has_schema_privilege('app_request', '${schemaName}', 'usage')`,
+    [checksum],
   );
-  // A reload locks every table, which a restart of the same release must not do.
-  if (rows[0]?.checksum === checksum) return;
+  return rowCount === 1;
+}
 
+async function loadFiles(client: pg.ClientBase, files: SqlFile[], checksum: string): Promise<void> {
   await client.query('begin');
   for (const { path, text } of files) {
-    await client.query(text).catch((error: unknown) => {
+    await client.query(text).catch(async (error: unknown) => {
+      await client.query('rollback');
       throw new Error(`Loading ${path} failed: ${String(error)}`, { cause: error });
     });
   }
   await client.query(`comment on schema ${schemaName} is '${checksum}'; commit`);
+}
+
+function isCausedByDeadlock(error: unknown): boolean {
+  const cause = error instanceof Error && error.cause;
+  return cause instanceof pg.DatabaseError && cause.code === deadlockState;
+}
+
+/** Replaces all functions, triggers, views, policies and grants in one transaction. */
+export async function reloadDefinitions(client: pg.ClientBase): Promise<void> {
+  const files = await readDefinitions();
+  const checksum = hash('sha256', files.map(({ text }) => text).join());
+  // A reload locks every table, which a restart of the same release must not do.
+  if (await isLoaded(client, checksum)) return;
+  await retry(() => loadFiles(client, files, checksum), {
+    retries: deadlockRetryCount,
+    shouldRetry: isCausedByDeadlock,
+  });
 }

@@ -2,6 +2,8 @@ import helmet from '@fastify/helmet';
 import { limits, serverTimeHeader } from '@pov/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
+import { redactError } from './redactError';
+import { registerDrain } from './registerDrain';
 
 /** Long enough to upload a photo on a weak signal. */
 const requestTimeoutMs = 120_000;
@@ -16,11 +18,14 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
       serializers: {
         // The route's pattern, since a URL can hold a username or a photo grant.
         req: (request) => ({ method: request.method, url: request.routeOptions.url }),
-        // A driver's error has further fields that can quote a row or a recipient.
-        err: ({ name, message, stack = '', code }) => ({ type: name, message, stack, code }),
+        err(error) {
+          const { name, message, stack = '', code } = redactError(error);
+          return { type: name, message, stack, code };
+        },
       },
     },
   });
+  registerDrain(server);
   server.removeContentTypeParser('text/plain');
   server.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(serverTimeHeader, Date.now());

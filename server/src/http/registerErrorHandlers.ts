@@ -1,6 +1,7 @@
 import { ApiError, createApiError } from '@pov/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
+import { DatabaseUnavailableError } from '../db/createDatabase';
 
 /** Null for an error that is not the caller's fault. */
 function toRefusal(error: FastifyError, request: FastifyRequest): ApiError | null {
@@ -36,6 +37,8 @@ export function registerErrorHandlers(
     if (!refusal) reportError(error);
     // Closing while the client still sends would reset the socket before it reads the refusal.
     reply.removeHeader('connection');
-    return sendError(reply, refusal ?? createApiError('internal_error'));
+    const failureCode =
+      error instanceof DatabaseUnavailableError ? 'unavailable' : 'internal_error';
+    return sendError(reply, refusal ?? createApiError(failureCode));
   });
 }

@@ -11,6 +11,7 @@ import sql from 'sql-template-tag';
 import type { Database, Queries, Session } from '../db/createDatabase';
 import { readBearerSession, type Signer } from './createSigner';
 import type { Route } from './defineRoute';
+import { normalizeClientAddress } from './normalizeClientAddress';
 import { parseInput } from './parseInput';
 
 declare module 'fastify' {
@@ -36,7 +37,10 @@ function registerRoute(
 
   // Commits by itself, so that a refused request still counts.
   async function consumeRateLimit(request: FastifyRequest, limit: RateLimit): Promise<void> {
-    const key = signer.computeKey(route.name, request.session?.userId ?? request.ip);
+    const key = signer.computeKey(
+      route.name,
+      request.session?.userId ?? normalizeClientAddress(request.ip),
+    );
     await database.system.execute(
       sql`select consume_rate_limit(${key}, ${limit.maxCount}, ${limit.windowSeconds})`,
     );
@@ -60,7 +64,8 @@ function registerRoute(
       const runTransaction = <Result>(callback: (db: Queries) => Promise<Result>) =>
         database.runRequest(session, endpoint.access, callback);
       const input = parseInput(endpoint, request);
-      const context = { input, session, clientAddress: request.ip, reply, runTransaction };
+      const clientAddress = normalizeClientAddress(request.ip);
+      const context = { input, session, clientAddress, reply, runTransaction };
       const output = await route.handleRequest(context as never);
       return endpoint.output ? output : reply.code(204).send();
     },
