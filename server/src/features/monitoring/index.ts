@@ -1,10 +1,8 @@
 import type { Feature } from '../../feature';
-import { defineRoute } from '../../http/defineRoute';
+import { registerProductEvents } from './registerProductEvents';
+import { createMonitoringRoutes } from './routes';
 
 export const monitoringFeature: Feature = {
-  createRoutes: ({ ports }) => [
-    defineRoute('getFlags', async ({ session }) => ({
-      boost_enabled: await ports.monitor.isFlagEnabled('boost_enabled', session.userId),
-    })),
-  ],
+  createRoutes: createMonitoringRoutes,
+  extendServer: registerProductEvents,
 };

@@ -1,0 +1,25 @@
+import type { AppErrorReport } from '@pov/contract';
+import type { Services } from '../../feature';
+import { defineManualRoute, defineRoute, type Route } from '../../http/defineRoute';
+
+function buildAppError({ name, origin, platform, frames }: AppErrorReport): Error {
+  const message = `${origin} error on ${platform}`;
+  const stack = [`${name}: ${message}`, ...frames.map((frame) => `    at ${frame}`)].join('\n');
+  return Object.assign(new Error(message), { name, stack });
+}
+
+export function createMonitoringRoutes({ ports: { monitor }, logger }: Services): Route[] {
+  return [
+    defineManualRoute('getLiveness', () => ({ status: 'ok' as const })),
+
+    defineRoute('getFlags', async ({ session }) => ({
+      boost_enabled: await monitor.isFlagEnabled('boost_enabled', session.userId),
+    })),
+
+    defineManualRoute('reportAppError', ({ input }) => {
+      const error = buildAppError(input);
+      logger.warn({ err: error }, 'app error');
+      monitor.captureError(error, 'app');
+    }),
+  ];
+}
