@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 const lightColors = {
   background: '#FAF7F2',
@@ -39,8 +40,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { control: 14, photo: 16, card: 22, pill: 999 };
 export const minTouchSize = 44;
 
+function subscribeToScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(() => onChange());
+  return () => subscription.remove();
+}
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(subscribeToScheme, () => Appearance.getColorScheme() === 'dark');
 }
 
 export function useColors(): Colors {
