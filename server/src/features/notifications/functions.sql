@@ -37,25 +37,25 @@ begin
   end if;
 end $$;
 
-create function mark_notifications_read(p_newest_id uuid) returns void
+-- Returns the ids of the newest that it marked, which the app shows as new during that visit.
+create function mark_notifications_read(p_newest_id uuid) returns uuid[]
+language sql security definer set search_path from current as $$
+  select publish_change('user_' || current_user_id(), 'notifications');
+
+  with marked as (
+    update notifications set is_read = true
+    where user_id = current_user_id() and not is_read
+      and position <= (
+        select position from notifications where id = p_newest_id and user_id = current_user_id())
+    returning id, position
+  )
+  select array(select id from marked order by position desc limit 1000);
+$$;
+
+create function mark_notification_read(p_notification_id uuid) returns void
 language sql security definer set search_path from current as $$
   update notifications set is_read = true
-  where user_id = current_user_id() and not is_read
-    and position <= (
-      select position from notifications where id = p_newest_id and user_id = current_user_id());
+  where id = p_notification_id and user_id = current_user_id();
 
   select publish_change('user_' || current_user_id(), 'notifications');
 $$;
-
--- Both null where quiet hours are off. A teen's are fixed.
-create function get_quiet_hours(p_user users, out starts_at time, out ends_at time)
-language plpgsql stable as $$
-begin
-  if is_teen(p_user.birth_date, p_user.time_zone) then
-    starts_at := '22:00';
-    ends_at := '07:00';
-  else
-    starts_at := p_user.quiet_start;
-    ends_at := p_user.quiet_end;
-  end if;
-end $$;

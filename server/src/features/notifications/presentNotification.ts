@@ -17,9 +17,9 @@ const templates: NotificationTemplates = {
 };
 
 export function presentNotification(row: NotificationRow): Notification {
-  const { id, type, askId, isRead, createdAt } = row;
+  const { id, type, askId, actor, isRead, createdAt } = row;
   const template = templates[type];
   if (!template) throw new Error(`Notification type "${type}" has no template.`);
   const { title, body, link = askId && buildLinkPath('ask', askId) } = template(row);
-  return { id, type, askId, title, body: body.trim(), link, isRead, createdAt };
+  return { id, type, askId, actor, title, body: body.trim(), link, isRead, createdAt };
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { queryPage } from '../../db/queryPage';
 import { defineRoute, type Route } from '../../http/defineRoute';
+import { readOwnUser } from '../accounts/userRoutes';
 import { presentNotification } from './presentNotification';
 import type { NotificationRow } from './template';
 
@@ -22,7 +23,23 @@ export function createNotificationRoutes(): Route[] {
     ),
 
     defineRoute('markNotificationsRead', ({ db, input }) =>
-      db.execute(sql`select mark_notifications_read(${input.newestId})`),
+      db.queryRow(sql`select mark_notifications_read(${input.newestId}) as marked_ids`),
     ),
+
+    defineRoute('openNotification', async ({ db, input: { notificationId } }) => {
+      await db.execute(sql`select mark_notification_read(${notificationId})`);
+      return presentNotification(
+        await db.queryRow(sql`select * from own_notifications where id = ${notificationId}`),
+      );
+    }),
+
+    defineRoute('registerPushDevice', ({ db, session, input }) =>
+      db.execute(sql`select register_push_device(${session.sessionId}, ${input.token})`),
+    ),
+
+    defineRoute('setQuietHours', async ({ db, input }) => {
+      await db.execute(sql`select set_quiet_hours(${input.quietStart}, ${input.quietEnd})`);
+      return readOwnUser(db);
+    }),
   ];
 }
