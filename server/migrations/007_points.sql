@@ -23,5 +23,23 @@ create table point_transactions (
   unique (ref_id, reason, user_id)
 );
 
+-- The id is minted by the client. It is also the `ref_id` of the ledger entry, and a Pro request's id.
+create table spends (
+  id uuid primary key,
+  user_id uuid not null references users on delete cascade,
+  kind text not null check (kind in ('extend', 'boost', 'pro')),
+  ask_id uuid references asks on delete set null
+);
+create index on spends (user_id);
+create index on spends (ask_id);
+
+-- A decided ask whose voters are not all paid yet. They are settled in the order of their ids.
+create table settlements (
+  ask_id uuid primary key references asks on delete cascade,
+  last_voter_id uuid not null default '00000000-0000-0000-0000-000000000000'
+);
+
 alter table balances enable row level security;
 alter table point_transactions enable row level security;
+alter table spends enable row level security;
+alter table settlements enable row level security;

@@ -1,5 +1,6 @@
 create table pro_requests (
   id uuid primary key,
+  position bigint generated always as identity,
   ask_id uuid not null references asks on delete cascade,
   asker_id uuid not null references users on delete cascade,
   pro_id uuid not null references users on delete cascade,
@@ -10,5 +11,10 @@ create table pro_requests (
   created_at timestamptz not null default now(),
   unique (ask_id, pro_id)
 );
+create index on pro_requests (asker_id, position);
+create index on pro_requests (pro_id, position);
+create index on pro_requests (created_at) where state = 'open';
+
+create index on users (id) where is_pro;
 
 alter table pro_requests enable row level security;
