@@ -16,6 +16,12 @@ function hasFirebaseApp(): boolean {
   return getApps().length > 0;
 }
 
+/** FCM data values are strings, so a null arrives as an empty string or not at all. */
+function readDataField(message: RemoteMessage | null, name: string): string | null {
+  const value = message?.data?.[name];
+  return typeof value === 'string' && value !== '' ? value : null;
+}
+
 export const push: PushReceiver = {
   getToken: async () => (hasFirebaseApp() ? getToken(getMessaging()) : null),
   async deleteToken() {
@@ -26,9 +32,13 @@ export const push: PushReceiver = {
   addOpenListener(listener) {
     if (!hasFirebaseApp()) return noop;
     function reportMessage(message: RemoteMessage | null): void {
-      const { type, askId } = message?.data ?? {};
-      if (typeof type === 'string')
-        listener({ type, askId: typeof askId === 'string' && askId ? askId : null });
+      const type = readDataField(message, 'type');
+      if (type === null) return;
+      listener({
+        type,
+        askId: readDataField(message, 'askId'),
+        notificationId: readDataField(message, 'notificationId'),
+      });
     }
     void getInitialNotification(getMessaging()).then(reportMessage);
     return onNotificationOpenedApp(getMessaging(), reportMessage);

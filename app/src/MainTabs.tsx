@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { PushEffects } from './features/notifications/PushEffects';
 import { Layer } from './navigation/Layer';
 import { activeTabAtom } from './navigation/navigation';
 import { screens } from './screens';
@@ -25,6 +26,7 @@ export function MainTabs() {
         })}
       </Column>
       <TabBar />
+      <PushEffects />
     </Column>
   );
 }

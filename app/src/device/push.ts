@@ -1,6 +1,7 @@
 export interface OpenedPush {
   type: string;
   askId: string | null;
+  notificationId: string | null;
 }
 
 /** Each `add…Listener` returns the function that removes its listener. */

@@ -1,19 +1,27 @@
 import { formatNumber, type User } from '@pov/contract';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
+import Moon from 'lucide-react-native/icons/moon';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useNavigation } from '../../navigation/navigation';
+import { useApiQuery } from '../../api/queries';
+import { useIsFocused, useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/IconButton';
-import { Card, Column, Row } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
+import { Card, Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { ProProgress } from '../pros/ProProgress';
+import { computeAccuracyPercent } from '../pros/describeProProgress';
 import { useCurrentUser } from './currentUser';
+import { ProMark } from './PersonRow';
+import { RouteRow } from './RouteRow';
 
-function formatAccuracy({ correctCalls, decidedCalls }: User): string {
-  return decidedCalls === 0 ? '–' : `${Math.floor((100 * correctCalls) / decidedCalls)}%`;
+function formatAccuracy(user: User): string {
+  const percent = computeAccuracyPercent(user);
+  return percent === null ? '–' : `${percent}%`;
 }
 
 function Statistic({ label, value }: { label: string; value: string }) {
@@ -32,6 +40,10 @@ function Statistic({ label, value }: { label: string; value: string }) {
 export function ProfileScreen() {
   const user = useCurrentUser();
   const { openScreen } = useNavigation();
+  const isFocused = useIsFocused();
+  // A vote's response carries only the balance, so each visit refetches the other figures.
+  useApiQuery('getMe', undefined, { enabled: isFocused });
+  const standing = useApiQuery('getProStanding', undefined, { enabled: isFocused }).data;
   return (
     <Screen
       kind="tab"
@@ -48,7 +60,12 @@ export function ProfileScreen() {
         <Row gap="md">
           <Avatar id={user.id} name={user.displayName} size={64} />
           <Column fills>
-            <Text variant="heading">{user.displayName}</Text>
+            <Row gap="xs">
+              <Text variant="heading" style={layoutStyles.shrink}>
+                {user.displayName}
+              </Text>
+              {user.isPro && <ProMark />}
+            </Row>
             <Text variant="caption" color="muted">
               @{user.username} · {user.city}
             </Text>
@@ -59,18 +76,23 @@ export function ProfileScreen() {
           <Statistic label="Votes" value={formatNumber(user.votesCast)} />
           <Statistic label="Accuracy" value={formatAccuracy(user)} />
         </Row>
+        <ProProgress user={user} hasUpheldReport={standing?.hasUpheldReport ?? false} />
         <Card>
-          <ListRow icon={Images} label="My asks" onPress={() => openScreen({ name: 'ownAsks' })} />
-          <ListRow
-            icon={Heart}
-            label="My votes"
-            onPress={() => openScreen({ name: 'votedAsks' })}
+          <RouteRow icon={Images} label="My asks" route={{ name: 'ownAsks' }} />
+          <RouteRow icon={Heart} label="My votes" route={{ name: 'votedAsks' }} />
+          <RouteRow icon={Sparkles} label="Points history" route={{ name: 'pointHistory' }} />
+          <RouteRow icon={UsersRound} label="Friends" route={{ name: 'friends' }} />
+          <RouteRow
+            icon={BadgeCheck}
+            label="Pro requests"
+            detail={
+              standing?.openRequestCount
+                ? `${formatCount(standing.openRequestCount, 'request')} waiting for you`
+                : undefined
+            }
+            route={{ name: 'proRequests' }}
           />
-          <ListRow
-            icon={UsersRound}
-            label="Friends"
-            onPress={() => openScreen({ name: 'friends' })}
-          />
+          <RouteRow icon={Moon} label="Quiet hours" route={{ name: 'quietHours' }} />
         </Card>
       </ScrollBody>
     </Screen>

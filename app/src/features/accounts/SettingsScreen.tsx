@@ -1,3 +1,4 @@
+import { publicPages } from '@pov/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -14,14 +15,16 @@ import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useShowToast } from '../../ui/Toast';
+import { PushPermissionRow } from '../notifications/PushPermissionRow';
+import { useCurrentUser } from './currentUser';
 import { RouteRow } from './RouteRow';
 import { useSignOut } from './useSignOut';
 
-const publicPages = [
-  { path: '/support', label: 'Support', icon: LifeBuoy },
-  { path: '/child-safety', label: 'Child safety', icon: ShieldCheck },
-  { path: '/privacy', label: 'Privacy policy', icon: Lock },
-  { path: '/terms', label: 'Terms', icon: FileText },
+const linkedPages = [
+  { ...publicPages.support, icon: LifeBuoy },
+  { ...publicPages.childSafety, icon: ShieldCheck },
+  { ...publicPages.privacy, icon: Lock },
+  { ...publicPages.terms, icon: FileText },
 ];
 
 function PublicPageLinks() {
@@ -35,21 +38,34 @@ function PublicPageLinks() {
 
   return (
     <Card>
-      {publicPages.map(({ path, ...page }) => (
-        <ListRow key={path} role="link" {...page} onPress={() => openPage(serverUrl + path)} />
+      {linkedPages.map(({ path, title, icon }) => (
+        <ListRow
+          key={path}
+          role="link"
+          icon={icon}
+          label={title}
+          onPress={() => openPage(serverUrl + path)}
+        />
       ))}
     </Card>
   );
 }
 
 export function SettingsScreen() {
+  const { quietStart, quietEnd } = useCurrentUser();
   const confirmSignOut = useSignOut();
   return (
     <Screen title="Settings">
       <ScrollBody>
         <Card>
           <RouteRow icon={Pencil} label="Name and city" route={{ name: 'editProfile' }} />
-          <RouteRow icon={Moon} label="Quiet hours" route={{ name: 'quietHours' }} />
+          <PushPermissionRow />
+          <RouteRow
+            icon={Moon}
+            label="Quiet hours"
+            detail={quietStart ? `${quietStart}–${quietEnd}` : 'Off'}
+            route={{ name: 'quietHours' }}
+          />
           <RouteRow icon={Ban} label="Blocked users" route={{ name: 'blockedUsers' }} />
           <RouteRow
             icon={Download}

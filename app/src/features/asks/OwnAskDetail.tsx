@@ -5,6 +5,9 @@ import { Screen } from '../../navigation/Screen';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { Text } from '../../ui/Text';
+import { useFirstPushPermissionRequest } from '../notifications/pushPermission';
+import { SpendTiles } from '../points/SpendTiles';
+import { AskVerdicts } from '../pros/AskVerdicts';
 import { ReasonRow } from '../votes/ReasonRow';
 import { AskMenuButton } from './AskMenuButton';
 import { AskStatus } from './AskStatus';
@@ -15,6 +18,7 @@ import { OwnAskSummary } from './OwnAskSummary';
 export function OwnAskDetail({ ask }: { ask: Ask }) {
   const { goBack } = useNavigation();
   const reasonsQuery = useApiPages('listReasons', { askId: ask.id });
+  useFirstPushPermissionRequest();
   const canDecide = ask.state === 'live' || ask.state === 'closed';
 
   return (
@@ -33,6 +37,8 @@ export function OwnAskDetail({ ask }: { ask: Ask }) {
         header={
           <Column gap="md">
             <OwnAskSummary ask={ask} />
+            <SpendTiles ask={ask} />
+            <AskVerdicts askId={ask.id} />
             {ask.state === 'live' && ask.audience === 'friends' && (
               <OpenToEveryoneButton ask={ask} />
             )}

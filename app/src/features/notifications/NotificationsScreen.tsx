@@ -1,24 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect } from 'react';
-import { useApiMutation, useApiPages } from '../../api/queries';
-import { useIsFocused } from '../../navigation/navigation';
+import { useApiPages } from '../../api/queries';
 import { Screen } from '../../navigation/Screen';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
 import { NotificationRow } from './NotificationRow';
+import { useMarkAsRead } from './useMarkAsRead';
 
 export function NotificationsScreen() {
-  const isFocused = useIsFocused();
   const query = useApiPages('listNotifications', {});
-  const { mutate: markRead } = useApiMutation('markNotificationsRead', {
-    invalidates: ['notifications'],
-    meta: { showsOwnError: true },
-  });
-  const newestUnreadId = query.data?.pages[0]?.items.find(({ isRead }) => !isRead)?.id;
-
-  useEffect(() => {
-    if (isFocused && newestUnreadId) markRead({ newestId: newestUnreadId });
-  }, [isFocused, newestUnreadId, markRead]);
+  const markedIds = useMarkAsRead(query.data?.pages[0]?.items ?? []);
 
   return (
     <Screen kind="tab" title="Notifications">
@@ -31,7 +21,12 @@ export function NotificationsScreen() {
             detail="Votes on your asks and the decisions you helped with will show up here."
           />
         }
-        renderItem={({ item }) => <NotificationRow notification={item} />}
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isNew={!item.isRead || markedIds.includes(item.id)}
+          />
+        )}
       />
     </Screen>
   );

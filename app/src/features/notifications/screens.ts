@@ -1,3 +1,7 @@
 import { NotificationsScreen } from './NotificationsScreen';
+import { QuietHoursScreen } from './QuietHoursScreen';
 
-export const notificationScreens = { notifications: NotificationsScreen };
+export const notificationScreens = {
+  notifications: NotificationsScreen,
+  quietHours: QuietHoursScreen,
+};

@@ -1,1 +1,3 @@
-export const pointScreens = {};
+import { PointHistoryScreen } from './PointHistoryScreen';
+
+export const pointScreens = { pointHistory: PointHistoryScreen };
