@@ -1,4 +1,4 @@
-import { formatNumber, type User } from '@pov/contract';
+import { formatCount, formatNumber, type User } from '@pov/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
