@@ -1,5 +1,19 @@
-import type { Demo } from './Demo';
+import type { Demo, DemoUser } from './Demo';
 
-export function seedFriends(demo: Demo): Promise<void> {
-  return demo.waitForJobs();
+async function createFriendship(requester: DemoUser, recipient: DemoUser): Promise<void> {
+  await requester.api.addFriend({ username: recipient.username });
+  await recipient.api.addFriend({ username: requester.username });
+}
+
+/** Sam has a request from Omar to answer, and Jon left to find in the preview's contacts. */
+export async function seedFriends({ people, crowd }: Demo): Promise<void> {
+  const { sam, maya, lena, priya, omar, zoe, kit } = people;
+  for (const friend of [maya, lena, priya, ...crowd.slice(0, 3)]) {
+    await createFriendship(friend, sam);
+  }
+  await createFriendship(lena, maya);
+  await createFriendship(priya, maya);
+  await createFriendship(lena, priya);
+  await createFriendship(kit, zoe);
+  await omar.api.addFriend({ username: sam.username });
 }
