@@ -171,7 +171,7 @@ describe('the phone', () => {
 
     await runMatching(buildEntries(250), { onProgress });
 
-    expect(events).toEqual(['0 of 250', 'timer', '100 of 250', 'timer', '200 of 250', 'timer']);
+    expect(events).toEqual(['100 of 250', 'timer', '200 of 250', 'timer', '250 of 250', 'timer']);
   });
 
   test('sends nothing more once cancelled', async () => {

@@ -123,7 +123,10 @@ export const friendEndpoints = {
 } satisfies EndpointGroup;
 
 export const friendErrors = {
-  no_such_user: { status: 404, message: "We couldn't find anyone to add with that username." },
+  no_such_user: {
+    status: 404,
+    message: "We couldn't find anyone to add with that username. Check it, or ask them to add you.",
+  },
   own_username: { status: 400, message: "That's your own username." },
   friend_list_full: {
     status: 409,

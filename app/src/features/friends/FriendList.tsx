@@ -14,8 +14,11 @@ import { TextField } from '../../ui/TextField';
 import { useCurrentUser } from '../accounts/currentUser';
 import { PersonRow } from '../accounts/PersonRow';
 
+/** A shorter list fits on the screen, and needs no search field. */
+const minSearchableCount = 6;
+
 export function FriendList({ friendCount }: { friendCount: number }) {
-  const { username } = useCurrentUser();
+  const { username, isTeen } = useCurrentUser();
   const { openScreen } = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useApiPages(
@@ -31,11 +34,11 @@ export function FriendList({ friendCount }: { friendCount: number }) {
         <ListRow
           icon={BookUser}
           label="Find friends from contacts"
-          detail="See who you know is already here"
+          detail="See who's already here"
           onPress={() => openScreen({ name: 'contactMatching' })}
         />
       </Card>
-      {(friendCount > 0 || isSearching) && (
+      {(friendCount >= minSearchableCount || isSearching) && (
         <TextField
           hidesLabel
           label="Search friends"
@@ -61,7 +64,11 @@ export function FriendList({ friendCount }: { friendCount: number }) {
     <EmptyState
       icon={UsersRound}
       title="Ask your friends first"
-      detail={`Add the people whose taste you trust, or tell them you're @${username}.`}
+      detail={
+        isTeen
+          ? "Add the people whose taste you trust. Adults can't find you, so you choose who to add."
+          : `Add the people whose taste you trust, or tell them you're @${username}.`
+      }
     />
   );
 

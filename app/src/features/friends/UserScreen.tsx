@@ -1,7 +1,7 @@
 import { hasErrorCode, type Person } from '@pov/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Eye from 'lucide-react-native/icons/eye';
+import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { StyleSheet } from 'react-native';
@@ -21,7 +21,7 @@ import { ProfileActions } from './ProfileActions';
 import { ProfileMenuButton } from './ProfileMenuButton';
 
 const relationshipPills = {
-  self: { icon: Eye, text: 'How others see you' },
+  self: { icon: UserRound, text: 'This is you' },
   friend: { icon: Check, text: 'Friends' },
   incoming: { icon: UserRoundPlus, text: 'Wants to be friends' },
   outgoing: { icon: Clock, text: 'Request sent' },

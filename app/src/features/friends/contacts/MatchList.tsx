@@ -1,6 +1,6 @@
-import { formatCount, limits, type Person } from '@pov/contract';
+import { foldText, formatCount, limits, type Person } from '@pov/contract';
 import { FlashList } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../../api/ApiContext';
@@ -13,9 +13,7 @@ import { PersonRow } from '../../accounts/PersonRow';
 import { RelationshipControls } from '../RelationshipControls';
 import type { ContactMatch } from './matchAddressBook';
 
-const nameCollator = new Intl.Collator('en');
-
-/** The matched people by name, kept current as requests are answered and people are blocked. */
+/** The matched people, friends last, kept current as requests are answered and people are blocked. */
 function useMatchedPeople(matches: ContactMatch[]): Person[] {
   const api = useApi();
   const initialData = { items: matches.map(({ person }) => person) };
@@ -34,11 +32,15 @@ function useMatchedPeople(matches: ContactMatch[]): Person[] {
     { userIds },
     { queryFn: fetchPeople, initialData, staleTime: Infinity, gcTime: 0 },
   );
-  return [...data.items].sort(
-    (a, b) =>
-      nameCollator.compare(a.displayName, b.displayName) ||
-      nameCollator.compare(a.username, b.username),
+  // By the relationship at the time of the match, so that no row moves when it is tapped.
+  const friendIds = new Set(
+    initialData.items.filter(({ relationship }) => relationship === 'friend').map(({ id }) => id),
   );
+  return sortBy(data.items, [
+    ({ id }) => Number(friendIds.has(id)),
+    ({ displayName }) => foldText(displayName),
+    'username',
+  ]);
 }
 
 interface MatchListProps {
@@ -53,9 +55,10 @@ export function MatchList({ matches, errorMessage }: MatchListProps) {
 
   function renderPerson({ item: person }: { item: Person }) {
     const contactName = contactNames.get(person.id);
+    const hasOtherName = contactName && contactName !== person.displayName;
     return (
       <View style={styles.row}>
-        <PersonRow person={person} detail={contactName ? `Saved as ${contactName}` : undefined}>
+        <PersonRow person={person} detail={hasOtherName ? `Saved as ${contactName}` : undefined}>
           <RelationshipControls key={person.id} person={person} />
         </PersonRow>
       </View>

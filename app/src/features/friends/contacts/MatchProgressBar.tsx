@@ -1,16 +1,18 @@
 import { formatCount, formatNumber } from '@pov/contract';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { createStyles, radii, spacing } from '../../../ui/theme';
+import { createStyles, radii, spacing, useColors } from '../../../ui/theme';
 import type { MatchProgress } from './matchAddressBook';
 
 /** `progress` is null until the address book has been read. */
 export function MatchProgressBar({ progress }: { progress: MatchProgress | null }) {
   const styles = useStyles();
+  const colors = useColors();
   const percent = progress ? Math.round((100 * progress.checkedCount) / progress.totalCount) : 0;
   return (
     <Column fills gap="md" style={styles.container}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <Text variant="heading" isCentered>
         Looking for your friends
       </Text>

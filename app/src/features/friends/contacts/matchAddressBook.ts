@@ -48,10 +48,6 @@ export async function matchAddressBook(options: MatchOptions): Promise<void> {
   for (const batch of chunk(numbers, limits.contactHashesPerRequest)) {
     const hashes: string[] = [];
     for (const slice of chunk(batch, numbersPerSlice)) {
-      onProgress({ checkedCount, totalCount: numbers.length });
-      await delay(0);
-      if (isCancelled()) return;
-
       for (const { name, phoneNumber } of slice) {
         const hash = hashPhoneNumber(phoneNumber, country);
         if (!hash || namesByHash.has(hash)) continue;
@@ -59,6 +55,9 @@ export async function matchAddressBook(options: MatchOptions): Promise<void> {
         hashes.push(hash);
       }
       checkedCount += slice.length;
+      onProgress({ checkedCount, totalCount: numbers.length });
+      await delay(0);
+      if (isCancelled()) return;
     }
     if (hashes.length === 0) continue;
 
