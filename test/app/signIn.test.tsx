@@ -1,0 +1,80 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeDevice } from '../fakes/createFakeDevice';
+import {
+  enterBirthDate,
+  fillField,
+  fillSignUpForm,
+  pressButton,
+  signInWithCode,
+} from './support/actions';
+import { setUpApp } from './support/setUpApp';
+
+const { world, launchApp } = setUpApp();
+
+const findEmptyFeed = () => screen.findByText('No asks yet — be the first.');
+
+test('a new user signs in by phone code, signs up and reaches the feed', async () => {
+  await launchApp();
+  await signInWithCode(world, '+12025550142');
+  await fillSignUpForm('1995-07-04', 'Zoë');
+  await pressButton('Create account');
+
+  await findEmptyFeed();
+  const users = await world.query(`select username, city from users where display_name = 'Zoë'`);
+  expect(users).toEqual([{ username: expect.stringMatching(/^zoe_\d{3}$/), city: 'Lisbon' }]);
+});
+
+test("the email's link signs in after one tap", async () => {
+  const { contact } = await world.createUser();
+  await world.signedOutApi.requestSignInCode({ contact });
+  const [link] = world
+    .listMessages(contact)
+    .at(-1)
+    .text.match(/https:\S+/);
+  const { device } = await launchApp();
+
+  act(() => device.links.receiveUrl(link));
+  await pressButton('Sign in');
+
+  expect(await findEmptyFeed()).toBeOnTheScreen();
+});
+
+test('with the server down, sign-in says so and keeps the typed contact', async () => {
+  const device = createFakeDevice();
+  device.network.httpAdapter = () => Promise.reject(new Error('Network Error'));
+  await launchApp({ device });
+  await fillField('Phone number or email', 'maya@example.com');
+  await pressButton('Send me a code');
+
+  expect(await screen.findByText("Can't sign in right now")).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('maya@example.com')).toBeOnTheScreen();
+});
+
+test('an impossible birth date is named as the problem', async () => {
+  await launchApp({ user: await world.signIn() });
+  await enterBirthDate('2001-02-30');
+  expect(await screen.findByText(/That date doesn't exist/)).toBeOnTheScreen();
+});
+
+test('a taken username is refused, and the form keeps its values', async () => {
+  await world.createUser({ username: 'priya' });
+  await launchApp({ user: await world.signIn() });
+  await fillSignUpForm('1995-07-04', 'Priya N');
+  await fillField('Username', 'Priya');
+  await pressButton('Create account');
+
+  expect(await screen.findByText('That username is taken.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Priya N')).toBeOnTheScreen();
+});
+
+test('an owner deletes an ask after confirming', async () => {
+  const user = await world.createUser();
+  const ask = await world.createAsk(user);
+  await launchApp({ user, linkPath: `/asks/${ask.id}` });
+  await pressButton('More options');
+  await pressButton('Delete ask');
+  await pressButton('Delete');
+
+  await findEmptyFeed();
+  expect((await user.api.listOwnAsks({})).items).toEqual([]);
+});
