@@ -13,6 +13,7 @@ import { photoPicker } from './photos';
 import { push } from './push';
 import { sharing } from './sharing';
 import { secretStore, storage } from './storage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 export const device: Device = {
   network,
@@ -26,6 +27,7 @@ export const device: Device = {
   push,
   links,
   sharing,
+  uncaughtErrors,
   loadSkia: () => Promise.resolve(Skia),
   createId: () => createUuid(),
   getCountry,

@@ -8,6 +8,7 @@ import type { PhotoPicker, SkiaApi } from './photos';
 import type { PushReceiver } from './push';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecretStore } from './storage';
+import type { UncaughtErrors } from './uncaughtErrors';
 
 /** Everything that the app needs of a phone. The entry point hands it in. */
 export interface Device {
@@ -23,6 +24,7 @@ export interface Device {
   push: PushReceiver;
   links: Links;
   sharing: Sharing;
+  uncaughtErrors: UncaughtErrors;
   /** A random UUID. */
   createId: () => string;
   /** The ISO 3166 code of the phone's region. */

@@ -9,6 +9,7 @@ import { loadSkia, photoPicker } from './photos';
 import { createPushReceiver } from './push';
 import { sharing } from './sharing';
 import { createStores } from './storage';
+import { uncaughtErrors } from './uncaughtErrors';
 
 export function createPreviewDevice(phoneId: string): Device {
   return {
@@ -23,6 +24,7 @@ export function createPreviewDevice(phoneId: string): Device {
     locator,
     contactBook,
     sharing,
+    uncaughtErrors,
     createId: () => crypto.randomUUID(),
     getCountry: () => /-([A-Z]{2})\b/.exec(navigator.language)?.[1] ?? 'US',
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
