@@ -1,4 +1,6 @@
 import { atom } from 'jotai';
+import type { DocumentFormat } from '../../api/storage/documents';
+import { usePersistedAtom } from '../../api/storage/usePersistedAtom';
 
 export interface MessageDraft {
   body: string;
@@ -28,3 +30,12 @@ export const retryMessagesAtom = atom(null, (_get, set) => set(sendFailuresAtom,
 export const isSocketDownAtom = atom(false);
 
 export const unsentMessageCountAtom = atom((get) => get(unsentMessagesAtom).length);
+
+const draftsFormat: DocumentFormat = { name: 'messageDrafts', migrations: [] };
+const unsentFormat: DocumentFormat = { name: 'unsentMessages', migrations: [] };
+
+/** Keeps drafts and unsent messages across restarts. Mounted once. */
+export function usePersistedChatState(): void {
+  usePersistedAtom(messageDraftsAtom, draftsFormat);
+  usePersistedAtom(unsentMessagesAtom, unsentFormat);
+}
