@@ -1,3 +1,14 @@
 import type { Feature } from '../../feature';
+import { purgeDeletedData } from './purgeDeletedData';
+import { createPrivacyRoutes } from './routes';
 
-export const privacyFeature: Feature = {};
+export const privacyFeature: Feature = {
+  createRoutes: createPrivacyRoutes,
+  createJobs: (services) => [
+    {
+      name: 'purge_deleted_data',
+      schedule: '*/10 * * * *',
+      run: () => purgeDeletedData(services),
+    },
+  ],
+};

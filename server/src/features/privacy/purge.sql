@@ -1,0 +1,89 @@
+-- The steps of the `purge_deleted_data` job. Each call is one short transaction.
+
+-- Deletes one slice of the user's votes, which lowers the counts. Returns how many.
+create function purge_votes_of_user(p_user_id uuid) returns integer language plpgsql as $$
+declare
+  slice_size constant integer := 250;
+  ask_ids uuid[] := array(select ask_id from votes where voter_id = p_user_id limit slice_size);
+begin
+  perform from asks where id = any (ask_ids) order by id for no key update;
+  delete from votes where voter_id = p_user_id and ask_id = any (ask_ids);
+  return cardinality(ask_ids);
+end $$;
+
+-- One slice of the deleted asks whose voters have all been paid. Unless it goes with an account, an
+-- ask stays for an hour, so that a repeat of the request that made or deleted it finds its row.
+create function list_purgeable_ask_ids() returns uuid[] language plpgsql stable as $$
+declare
+  slice_size constant integer := 100;
+begin
+  return array(
+    select id
+    from (
+      select id from asks where deleted_at <= now() - interval '1 hour'
+      union all
+      select ask_id from users, list_dependent_ask_ids(users.id) ask_id where status = 'deleted'
+    ) deleted_ask
+    where not exists (select from settlements where ask_id = deleted_ask.id)
+    limit slice_size);
+end $$;
+
+-- Does the bulk of the cascade ahead of `purge_asks`, which then holds its locks only briefly.
+-- The voters' points and accuracy are in their ledgers and balances, which stay as they are.
+create function detach_asks(p_ask_ids uuid[]) returns void language sql as $$
+  update notifications set ask_id = null where ask_id = any (p_ask_ids);
+  delete from votes where ask_id = any (p_ask_ids);
+$$;
+
+create function purge_asks(p_ask_ids uuid[]) returns void language sql as $$
+  update photos set purge_after = now()
+  where id in (select unnest(array[photo_a_id, photo_b_id]) from asks where id = any (p_ask_ids));
+
+  select from asks where id = any (p_ask_ids) order by id for update;
+  delete from asks where id = any (p_ask_ids);
+$$;
+
+-- Deletes a deleted user's remaining rows by cascade, unless one of their asks is still settling.
+create function purge_account(p_user_id uuid) returns void language plpgsql as $$
+begin
+  -- Waits for any request that was authenticated before the deletion and is still inserting rows.
+  perform from users where id = p_user_id and status = 'deleted' for update;
+  if not found or exists (select from list_dependent_ask_ids(p_user_id)) then
+    return;
+  end if;
+
+  -- Such a request may have created a circle.
+  perform end_membership(id, p_user_id) from circles where owner_id = p_user_id order by id;
+
+  -- An upload in progress gets an hour, or it could store its files after they were deleted.
+  update photos set
+    owner_id = null,
+    purge_after = case state when 'uploading' then created_at + interval '1 hour' else now() end
+  where owner_id = p_user_id;
+
+  delete from accounts where id = p_user_id;
+end $$;
+
+-- Checks one slice of the photos that are due, and deletes the unused ones. Returns the slice's size.
+create function purge_unused_photos() returns integer language plpgsql as $$
+declare
+  slice_size constant integer := 250;
+  -- `lock_usable_photo` conflicts with this lock, so no photo is posted while it is being deleted.
+  photo_ids uuid[] := array(
+    select id from photos where purge_after <= now() and not is_photo_held(id)
+    limit slice_size for update skip locked);
+  rejected_ids uuid[] := array(select id from photos where id = any (photo_ids) and state = 'rejected');
+begin
+  -- A rejected photo takes its removed asks along, and is due again once they are purged.
+  update asks set deleted_at = now()
+  where (photo_a_id = any (rejected_ids) or photo_b_id = any (rejected_ids)) and deleted_at is null;
+  delete from cart_items where photo_id = any (rejected_ids);
+
+  delete from photos
+  where id = any (photo_ids)
+    and not exists (select from asks where photo_a_id = photos.id)
+    and not exists (select from asks where photo_b_id = photos.id)
+    and not exists (select from cart_items where photo_id = photos.id);
+  update photos set purge_after = null where id = any (photo_ids);
+  return cardinality(photo_ids);
+end $$;
