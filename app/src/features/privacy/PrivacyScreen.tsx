@@ -1,36 +1,22 @@
-import { publicPages } from '@pov/contract';
-import FileText from 'lucide-react-native/icons/file-text';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Lock from 'lucide-react-native/icons/lock';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
-import { useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Card } from '../../ui/layout';
-import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { useCurrentUser } from '../accounts/currentUser';
-import { AnalyticsSwitch } from './AnalyticsSwitch';
+import { RouteRow } from '../accounts/RouteRow';
+import { DiscoverableSwitch } from '../friends/contacts/DiscoverableSwitch';
 import { DownloadDataCard } from './DownloadDataCard';
-import { useOpenPublicPage } from './useOpenPublicPage';
-
-const linkedPages = [
-  { name: 'privacy', icon: Lock },
-  { name: 'terms', icon: FileText },
-  { name: 'childSafety', icon: HeartHandshake },
-  { name: 'support', icon: LifeBuoy },
-] as const;
+import { PrivacySwitch } from './PrivacySwitch';
+import { PublicPageLinks } from './PublicPageLinks';
 
 export function PrivacyScreen() {
   const { isTeen } = useCurrentUser();
-  const { openScreen } = useNavigation();
-  const openPublicPage = useOpenPublicPage();
   return (
     <Screen title="Privacy and data">
       <ScrollBody>
         <Notice
-          icon={ShieldCheck}
+          icon={EyeOff}
           title="No ads, no tracking across apps"
           detail={
             isTeen
@@ -39,28 +25,23 @@ export function PrivacyScreen() {
           }
         />
         <DownloadDataCard />
-        {!isTeen && (
-          <Card>
-            <AnalyticsSwitch />
-          </Card>
-        )}
-        <Card>
-          {linkedPages.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              role="link"
-              icon={icon}
-              label={publicPages[name].title}
-              onPress={() => openPublicPage(name)}
+        <Card gap="sm">
+          <DiscoverableSwitch />
+          {!isTeen && (
+            <PrivacySwitch
+              field="allowsAnalytics"
+              label="Share usage data"
+              detail="Tells us which features you use. Never your photos or anything you write."
             />
-          ))}
+          )}
         </Card>
+        <PublicPageLinks />
         <Card>
-          <ListRow
+          <RouteRow
             icon={Trash}
             color="danger"
-            label="Delete my account"
-            onPress={() => openScreen({ name: 'deleteAccount' })}
+            label="Delete account"
+            route={{ name: 'deleteAccount' }}
           />
         </Card>
       </ScrollBody>

@@ -53,7 +53,7 @@ export function SuspendedScreen() {
           <ListRow
             icon={Trash}
             color="danger"
-            label="Delete my account"
+            label="Delete account"
             onPress={() => setIsDeletionOpen(true)}
           />
         </Card>

@@ -1,24 +1,28 @@
 import { useQueryClient } from '@tanstack/react-query';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useApiMutation } from '../../api/queries';
 import { SwitchRow } from '../../ui/ListRow';
 import { storeCurrentUser, useCurrentUser } from '../accounts/currentUser';
 
-export function AnalyticsSwitch() {
+interface PrivacySwitchProps {
+  field: 'isDiscoverable' | 'allowsAnalytics';
+  label: string;
+  detail: string;
+}
+
+/** Shows the new value while it is being saved, and the old one again if that fails. */
+export function PrivacySwitch({ field, ...content }: PrivacySwitchProps) {
   const user = useCurrentUser();
   const queryClient = useQueryClient();
   const update = useApiMutation('updateMe', {
     onSuccess: (updatedUser) => storeCurrentUser(queryClient, updatedUser),
   });
-  const pendingValue = update.isPending ? update.variables.allowsAnalytics : undefined;
+  const pendingValue = update.isPending ? update.variables[field] : undefined;
   return (
     <SwitchRow
-      icon={ChartColumn}
-      label="Share usage data"
-      detail="Tells us which features you use. Never your photos or anything you write."
-      value={pendingValue ?? user.allowsAnalytics}
+      {...content}
+      value={pendingValue ?? user[field]}
       disabled={update.isPending}
-      onChange={(allowsAnalytics) => update.mutate({ allowsAnalytics })}
+      onChange={(value) => update.mutate({ [field]: value })}
     />
   );
 }
