@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createPhoto } from '../support/photos';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createMemoryStorage } from './createMemoryStorage';
 import { loadSkia } from './loadSkia';
 
 function createListenerSet() {
@@ -15,19 +16,8 @@ function createListenerSet() {
   };
 }
 
-function createStorage() {
-  const entries = new Map();
-  return {
-    entries,
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
-    removeItem: async (key) => void entries.delete(key),
-    getAllKeys: async () => [...entries.keys()],
-  };
-}
-
 function createSecretStore() {
-  const storage = createStorage();
+  const storage = createMemoryStorage();
   return {
     readSecret: () => storage.getItem('secret'),
     writeSecret: (secret) => storage.setItem('secret', secret),
@@ -36,7 +26,7 @@ function createSecretStore() {
 }
 
 function createFileStore(network) {
-  const storage = createStorage();
+  const storage = createMemoryStorage();
   return { entries: storage.entries, ...createKeyValueFileStore(storage, network) };
 }
 
@@ -82,7 +72,7 @@ export function createFakeDevice() {
   const network = createFakeNetwork();
   return {
     network,
-    storage: createStorage(),
+    storage: createMemoryStorage(),
     secretStore: createSecretStore(),
     files: createFileStore(network),
     permissions: createPermissions(),
