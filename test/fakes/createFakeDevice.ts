@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createPhoto } from '../support/photos';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeUncaughtErrors } from './createFakeUncaughtErrors';
 import { createMemoryStorage } from './createMemoryStorage';
 import { loadSkia } from './loadSkia';
 
@@ -80,6 +81,7 @@ export function createFakeDevice() {
     push: createPushReceiver(),
     photoPicker: { pickPhoto: jest.fn(async () => (await createPhoto()).toString('base64')) },
     loadSkia,
+    uncaughtErrors: createFakeUncaughtErrors(),
     locator: { getCoarseLocation: jest.fn(async () => ({ latitude: 38.71, longitude: -9.14 })) },
     contactBook: { listEntries: jest.fn(async () => []) },
     sharing: {
