@@ -70,6 +70,7 @@ export const groupMentions = new RuleSet([
 /** Mentions of women or men as a class, as opposed to "the women's section". */
 export const genderStatements = new RuleSet([
   'women|females|girls|men|males @degree* are|should|must|deserve|belong|need',
+  'women|females|girls|men|males can|do|will|have not|never|no',
   'for|like|just a woman|girl|female|man .',
   'only a woman|girl|man could|would',
   'typical woman|female|man|girl',

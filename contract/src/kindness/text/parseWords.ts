@@ -30,8 +30,7 @@ function findDisguisedWord(token: string): string | undefined {
 
 /** Splits "youarefat". Only a few words may be parts, or "Dickson" would be split too. */
 function splitJoinedWords(token: string): string[] | undefined {
-  const joinableWords = getWordSet('joinable');
-  return segmentWords(token, (segment) => (joinableWords.has(segment) ? segment : undefined));
+  return segmentWords(token, getWordSet('joinable'));
 }
 
 function findEmbeddedWord(token: string): string | undefined {
@@ -71,7 +70,9 @@ function isSeparator(token: string): boolean {
 function resolveSpacedLetters(run: string[]): string[] {
   const characters = run.filter(isSingleLetter).join('');
   if (characters.length < 3 || !/[a-z]/.test(characters)) return run;
-  const words = segmentWords(decodeLeet(characters), findStretchedWord);
+  const letters = decodeLeet(characters);
+  const word = findStretchedWord(letters);
+  const words = word ? [word] : segmentWords(letters, getVocabulary());
   if (!words) return run;
   return isSeparator(run[run.length - 1] ?? '') ? [...words, boundary] : words;
 }

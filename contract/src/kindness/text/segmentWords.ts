@@ -1,9 +1,9 @@
 const maxWordLength = 14;
 
-/** Splits `letters` into the fewest words that `findWord` resolves, or returns undefined. */
+/** Splits `letters` into the fewest words of `vocabulary`, or returns undefined. */
 export function segmentWords(
   letters: string,
-  findWord: (segment: string) => string | undefined,
+  vocabulary: ReadonlySet<string>,
 ): string[] | undefined {
   // Entry i describes the best segmentation of the first i letters by its last word.
   const steps = new Map([[0, { word: '', startIndex: 0, wordCount: 0 }]]);
@@ -13,8 +13,8 @@ export function segmentWords(
     const wordCount = previousStep.wordCount + 1;
     const maxEndIndex = Math.min(letters.length, startIndex + maxWordLength);
     for (let endIndex = startIndex + 1; endIndex <= maxEndIndex; endIndex++) {
-      const word = findWord(letters.slice(startIndex, endIndex));
-      if (word && wordCount < (steps.get(endIndex)?.wordCount ?? Infinity)) {
+      const word = letters.slice(startIndex, endIndex);
+      if (vocabulary.has(word) && wordCount < (steps.get(endIndex)?.wordCount ?? Infinity)) {
         steps.set(endIndex, { word, startIndex, wordCount });
       }
     }

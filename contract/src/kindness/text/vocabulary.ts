@@ -51,10 +51,11 @@ const getWordsBySkeleton = createLazyValue(() => groupWords(getVocabulary(), get
 /** Finds the word that `token` stretches. Letters may be added, never lost: "but" is not "butt". */
 export function findStretchedWord(token: string): string | undefined {
   if (getVocabulary().has(token)) return token;
-  return getWordsBySkeleton()
-    .get(getSkeleton(token))
-    ?.filter((word) => isSubsequence(mergeLookalikes(word), mergeLookalikes(token)))
-    .sort((first, second) => second.length - first.length)[0];
+  const candidates = (getWordsBySkeleton().get(getSkeleton(token)) ?? [])
+    .filter((word) => isSubsequence(mergeLookalikes(word), mergeLookalikes(token)))
+    .sort((first, second) => second.length - first.length);
+  // "Looooser" stretches both "looser" and "loser", and is meant as the insult.
+  return candidates.find((word) => getWordSet('insult').has(word)) ?? candidates[0];
 }
 
 /** Returns `word` with each pair of inner letters swapped in turn. */

@@ -41,8 +41,8 @@ export const abuseWords = {
     orangutan hobbit`,
   /** Insults only when a person is called one. */
   epithet: `dog rat horse donkey snake beast monster witch fool dick cock pussy ass arse knob tool
-    tart ho turd shit potato sausage blob twig stick toothpick giraffe dwarf looser nazi virgin
-    nobody waste 💩 🗑 🐀 🐶 🐕 🤮 🤢`,
+    tart ho turd shit potato sausage blob twig stick toothpick giraffe dwarf nazi virgin nobody
+    waste 💩 🗑 🐀 🐶 🐕 🤮 🤢 negro`,
   profanity: `fuck fucking fucked fucks shit shitty shite bullshit dick dicks cock cocks pussy 🖕 fuk
     bich`,
   /** Sexual wherever they occur. */
@@ -57,13 +57,9 @@ export const abuseWords = {
     lusting ogle ogling perving`,
   /** Sexual, or a jibe about eating, unless they name a colour or a print. */
   suggestiveEmoji: `🍑 🍆 🍒 🍈 💦 🍔 🥗`,
+  /** Emoji that matter only next to certain words. */
   wink: `😉 😘 👀 💋`,
   weapon: `🔪 🔫`,
   violence: `kill murder stab shoot strangle choke rape punch slap hurt beat batter torture lynch
     behead drown molest grope`,
-  /** The most common insults and body remarks of five other languages. */
-  foreign: `gorda gordo gordita vaca cerda ballena puta puto zorra perra idiota estupida estupido
-    pendeja pendejo tetas culo maricon gostosa baleia vadia bunda burra salope pute connasse connard
-    conne boudin vache nichons fett fette fetter kuh schlampe hure fotze arsch arschloch titten
-    miststuck cicciona ciccione grassa troia puttana stronza stronzo`,
 };

@@ -34,7 +34,7 @@ export const grammarWords = {
     fagg hogg tooth meet pool loose boot booth shiitake dinner diner tinny stripped cutter teen coo
     hoop pak chinking ho mo spa whitler scunthorpe trad prev patsy cowboy cowgirl fold folds muzzle
     muzzles part bonny bonner bonnes blotch rapped rapping doit pollack pratt puttee hagg bisson
-    hilter sekt jaaps`,
+    hilter sekt jaaps es`,
 };
 
 /** Slang and contractions, with the words that the rules know them by. */

@@ -4,7 +4,8 @@ export const groupWords = {
     asians africans arabs mexicans latinos latinas hispanics indians pakistanis somalis nigerians
     syrians turks romanians albanians russians palestinians israelis gypsies aboriginals immigrants
     immigrant migrants migrant refugees refugee foreigners foreigner illegals minorities gays
-    lesbians homosexuals bisexuals queers transgenders transsexuals transwomen feminists jew islam`,
+    lesbians homosexuals bisexuals queers transgenders transsexuals transwomen feminists jew islam
+    hijabi hijabis`,
   /** Name a group when a word for people follows. */
   groupAdjective: `black white brown asian african arab mexican latino hispanic indian pakistani
     chinese japanese korean polish irish roma gypsy native indigenous foreign coloured colored

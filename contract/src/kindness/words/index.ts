@@ -1,5 +1,6 @@
 import { abuseWords } from './abuse';
 import { bodyWords } from './body';
+import { foreignWords } from './foreign';
 import { grammarWords } from './grammar';
 import { groupWords } from './groups';
 import { itemWords } from './items';
@@ -11,6 +12,7 @@ const wordLists: Record<string, string> = {
   ...bodyWords,
   ...abuseWords,
   ...groupWords,
+  ...foreignWords,
   item: `@garment @furniture @detail`,
   itemReference: `@item @itemPronoun`,
   topic: `@item @colour @fitProblem comfy comfortable practical`,

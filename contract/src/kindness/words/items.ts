@@ -45,7 +45,7 @@ export const itemWords = {
     stones crystals glitter sparkle feathers shearling boucle crochet brocade taffeta organza
     viscose rayon acrylic lycra spandex pleather vinyl rubber straw wicker glass ceramic gingham
     paisley tartan houndstooth herringbone pinstripe pinstripes camo leopard colourway colorway
-    combination branding label monogram stitch stitches wale tyres wheels candle candles`,
+    combination branding label monogram stitch stitches wale tyres wheels candle candles cord`,
   colour: `black white grey gray red blue green yellow orange pink purple brown beige tan navy cream
     ivory khaki olive teal mustard burgundy maroon coral peach lilac lavender mint rust camel
     charcoal taupe blush emerald plum sage neon pastel nude dark light pale bright`,
@@ -55,7 +55,8 @@ export const itemWords = {
     slit split chain clip clips bow scarf detail details detailing line lines rest rests cushion
     cushions zip panel cuff cuffs cap box ring bracelet piece mask gloss liner shadow accessory
     accessories measurement measurements darts elastic support grazer grazers vent wrap con cutout
-    cutouts ruffle ruffles jewellery jewelry stool print coloured colored room skimming grazing`,
+    cutouts ruffle ruffles jewellery jewelry stool print coloured colored room skimming grazing
+    control armour armor warmer`,
   /** Precedes a body part in the name of a cut: "wide leg". */
   cut: `wide straight slim skinny tapered flared barrel cropped loose relaxed high low mid drop
     dropped empire paperbag elastic elasticated drawstring cinched belted fitted gathered smocked
@@ -66,6 +67,12 @@ export const itemWords = {
     gaping gaps sags sagging saggy bags creases creasing wrinkles wrinkling puckers puckering rides
     fits fit fitted sits cut room fabric seam seams pockets ruching sheer logo hem hemmed hemming
     tailor tailored altered size sizes runs hangs drops droops`,
+  /** How an item feels to wear or to use. */
+  comfort: `hurt hurts hurting ache aching sore pain painful agony blister blisters blistered itch
+    itches itchy scratch scratches scratchy irritate irritates rub rubs pinch pinches dig digs
+    digging cold freeze freezing chilly warm warms toasty wet soaked sweat comfy comfortable
+    uncomfortable gentle kinder support supports protect protects wreck wrecks shred killing kills
+    thank breathe`,
   /** Follows an animal or a character in the name of a style: "cow print". */
   styleHead: `print prints pattern motif hide skin leather suede grey gray pink green blue brown
     logo charm brooch embroidery graphic design costume shaped hair fur vibes vibe chic core
@@ -87,5 +94,9 @@ export const itemWords = {
   admired: `million boss ceo star rockstar superstar celebrity celeb icon legend genius natural pro
     professional queen king princess prince royalty bride groom gentleman gent vibe mood winner
     trendsetter fashionista stylist inspiration dream vision angel fan lover autumn winter summer
-    spring guest bridesmaid lawyer artist editor bond hepburn champ hero character`,
+    spring guest bridesmaid lawyer artist editor bond hepburn champ hero character parisian local
+    native designer director manager executive architect professor scholar spy pilot captain
+    president politician duchess lady heiress billionaire millionaire influencer painting picture
+    poem fairy goddess diva doll ballerina mermaid superhero cowgirl cowboy rocker popstar magazine
+    ray breath lottery new whole grown adult leader stunner showstopper knockout treat gem`,
 };
