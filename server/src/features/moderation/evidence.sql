@@ -62,3 +62,10 @@ begin
         where id = p_photo_id and rejection_reason = 'childSafety'
           and created_at > now() - make_interval(days => get_limit('evidenceRetentionDays')));
 end $$;
+
+-- A moderator sees a photo only while it waits for a verdict or is evidence.
+create function can_moderate_photo(p_photo_id uuid, p_state text) returns boolean
+language plpgsql stable security definer set search_path from current as $$
+begin
+  return is_active_moderator(current_user_id()) and (p_state = 'pending' or is_photo_held(p_photo_id));
+end $$;

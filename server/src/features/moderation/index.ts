@@ -1,13 +1,16 @@
 import sql from 'sql-template-tag';
 import type { Feature } from '../../feature';
-import { defineRoute } from '../../http/defineRoute';
+import { createConsoleRoutes } from './consoleRoutes';
 import { createReportRoutes } from './reportRoutes';
 
 export const moderationFeature: Feature = {
-  createRoutes: () => [
-    ...createReportRoutes(),
-    defineRoute('reviewPhoto', ({ db, input }) =>
-      db.execute(sql`select review_photo(${input.photoId}, ${input.action}, ${input.reasonCode})`),
-    ),
+  createRoutes: (services) => [...createReportRoutes(), ...createConsoleRoutes(services)],
+  createJobs: ({ database }) => [
+    {
+      name: 'delete_expired_evidence',
+      schedule: '20 3 * * *',
+      run: () => database.system.execute(sql`select delete_expired_evidence()`),
+    },
   ],
+  topicRules: { moderation: { isAllowed: sql`is_active_moderator(user_id)` } },
 };

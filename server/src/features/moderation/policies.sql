@@ -1,3 +1,5 @@
+-- Reporters
+
 create policy own_rows on reports for select using (reporter_id = current_user_id());
 
 create policy visible_targets on reports for insert
@@ -17,4 +19,15 @@ on reports to app_request;
 grant execute on function has_reported, can_report, file_report, file_web_report, raise_refusal
 to app_request;
 
-grant execute on function is_moderator, review_photo to app_request;
+-- Moderators
+
+create policy shown_to_moderators on photos for select using (can_moderate_photo(id, state));
+
+grant select
+on moderation_log, moderation_users, moderation_items, moderation_evidence, moderation_reports
+to app_request;
+
+grant execute on function
+  is_moderator, can_moderate_photo, is_urgent_reason, get_moderation_queue, claim_moderation_item,
+  review_photo, withdraw_photo_approval, decide_case, change_suspension
+to app_request;

@@ -121,6 +121,9 @@ end $$;
 create function generate_case_number() returns text language sql
 return upper(regexp_replace(gen_random_uuid()::text, '^(.{4})(.{4})-(.{4}).*', '\1-\2-\3'));
 
+create function is_urgent_reason(p_reason_code text) returns boolean language sql immutable
+return p_reason_code in ('noConsent', 'childSafety');
+
 create function attach_report_to_case() returns trigger
 language plpgsql security definer set search_path from current as $$
 declare
@@ -132,9 +135,7 @@ begin
   end if;
 
   insert into moderation_cases as open_case (target_type, target_id, author_id, is_urgent)
-  values (
-    new.target_type, new.target_id, target.author_id,
-    new.reason_code in ('noConsent', 'childSafety'))
+  values (new.target_type, new.target_id, target.author_id, is_urgent_reason(new.reason_code))
   on conflict (target_type, target_id) where state = 'open'
   do update set is_urgent = open_case.is_urgent or excluded.is_urgent
   returning id into new.case_id;

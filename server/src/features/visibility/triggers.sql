@@ -45,3 +45,19 @@ for each row execute function recheck_circle_members();
 create trigger access_changed after update of state on pro_requests
 for each row when (new.state in ('expired', 'refunded'))
 execute function recheck_affected_users('pro_id');
+
+-- Others lose or regain a suspended or deleted user: their friends, their circles' members, and
+-- whoever is watching one of their asks.
+create function recheck_viewers_of_user() returns trigger language plpgsql
+security definer set search_path from current as $$
+begin
+  perform recheck_user_sockets(viewer_id)
+  from (select list_friend_ids(new.id) union select list_circle_peer_ids(new.id)) viewer (viewer_id);
+
+  perform recheck_topic_sockets('ask_' || id), recheck_topic_sockets('tally_' || id)
+  from asks where owner_id = new.id and state in ('live', 'closed', 'decided');
+  return null;
+end $$;
+
+create trigger access_changed_for_viewers after update of status on users
+for each row when (old.status <> new.status) execute function recheck_viewers_of_user();
