@@ -1,0 +1,62 @@
+import { reasonCodeLabels, reasonCodes, type ReasonCode } from '@pov/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { getQueryResource, useApiMutation } from '../../api/queries';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { useSheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { reasonIcons } from './reasonIcons';
+import { ReportReceipt } from './ReportReceipt';
+import type { SafetyTarget } from './SafetyTarget';
+
+/** A tap on a reason sends the report. The note comes afterwards, and is optional. */
+export function ReportReasons({ target }: { target: SafetyTarget }) {
+  const { targetType, targetId, author } = target;
+  const { showSheet } = useSheet();
+  const queryClient = useQueryClient();
+  const [reportId] = useState(() => createUuid());
+  const report = useApiMutation('createReport', {
+    // Hides the target while the socket is down too. Feed cards each check their own ask.
+    onSuccess: () =>
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => getQueryResource(queryKey) !== 'feed',
+      }),
+  });
+
+  function sendReport(reasonCode: ReasonCode): void {
+    const receipt = <ReportReceipt reportId={reportId} reasonCode={reasonCode} target={target} />;
+    report.mutate(
+      { id: reportId, targetType, targetId, reasonCode },
+      { onSuccess: () => showSheet('Thanks for telling us', receipt) },
+    );
+  }
+
+  return (
+    <>
+      <Text color="muted">
+        {targetType === 'user'
+          ? `This also blocks ${author.displayName}. We won't say who reported them.`
+          : `You won't see it again. We won't tell ${author.displayName} who reported it.`}
+      </Text>
+      <Column>
+        {reasonCodes.map((reasonCode) => (
+          <ListRow
+            key={reasonCode}
+            isAction
+            label={reasonCodeLabels[reasonCode]}
+            icon={reasonIcons[reasonCode]}
+            detail={
+              report.isPending && report.variables.reasonCode === reasonCode
+                ? 'Sending…'
+                : undefined
+            }
+            disabled={report.isPending}
+            onPress={() => sendReport(reasonCode)}
+          />
+        ))}
+      </Column>
+    </>
+  );
+}

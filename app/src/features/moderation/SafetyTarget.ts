@@ -1,0 +1,7 @@
+import type { Profile, ReportTargetType } from '@pov/contract';
+
+export interface SafetyTarget {
+  targetType: ReportTargetType;
+  targetId: string;
+  author: Profile;
+}
