@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { drawCoat } from '../../dev/seed/pictures/clothes';
 import { renderPicture } from '../../dev/seed/pictures/renderPicture';
 import {
@@ -9,9 +9,10 @@ import {
   pressTab,
   waitForText,
 } from './support/actions';
+import { pressShortcutOf, signInToConsole, waitForCurrentItem } from './support/console';
 import { setUpBrowser } from './support/setUpBrowser';
 
-const { world, openPhone } = await setUpBrowser();
+const { world, openPage, openPhone } = await setUpBrowser();
 
 async function signUp(phone, contact) {
   await fillField(phone, 'Phone number or email', contact);
@@ -31,7 +32,8 @@ async function signUp(phone, contact) {
   await pressButton(phone, 'Create account');
 }
 
-test('one person asks, another votes, and both follow it live to the decision', async () => {
+test('one person asks, a moderator approves, another votes, and both follow it live to the decision', async () => {
+  vi.spyOn(world.ports.photoScreen, 'screenPhoto').mockResolvedValue('unsure');
   const asker = await openPhone();
   await signUp(asker, 'maya@example.com');
   await pressButton(asker, 'New ask');
@@ -41,9 +43,17 @@ test('one person asks, another votes, and both follow it live to the decision', 
   await waitForText(asker, 'Add photo B');
   await fillField(asker, 'Your question', 'Too loud for the office?');
   await pressButton(asker, 'Post ask');
+
+  const sam = await world.createUser({ displayName: 'Sam' });
+  const moderator = await openPage('/console');
+  await signInToConsole(moderator, world, (await world.createModerator()).contact);
+  await waitForCurrentItem(moderator, 'Too loud for the office?');
+  expect((await sam.api.listFeed({ tab: 'everyone' })).items).toEqual([]);
+  await pressShortcutOf(moderator, 'Approve');
+  await waitForText(moderator, 'Approved photo');
   await waitForText(asker, 'Waiting for the first vote');
 
-  const voter = await openPhone(await world.createUser({ displayName: 'Sam' }));
+  const voter = await openPhone(sam);
   await pressButton(voter, 'Love it');
   await waitForText(asker, 'love it · 1 vote');
   await fillField(voter, 'Add a reason (optional)', 'The belt makes it');

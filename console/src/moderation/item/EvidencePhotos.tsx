@@ -1,0 +1,51 @@
+import { Eye, EyeOff } from 'lucide-react';
+import { useState } from 'react';
+import { ShortcutButton } from '../ui/shortcuts';
+import { getFullPhotoUrl } from './itemQuery';
+
+interface EvidencePhotosProps {
+  photoUrls: string[];
+  /** A reported photo is blurred until the moderator asks to see it. */
+  isReported: boolean;
+  onLoad: () => void;
+}
+
+export function EvidencePhotos({ photoUrls, isReported, onLoad }: EvidencePhotosProps) {
+  const [isBlurred, setIsBlurred] = useState(isReported);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    return (
+      <div className="photos empty-state">
+        <p role="alert">The photo didn't load.</p>
+        <ShortcutButton shortcut="v" onPress={() => setHasFailed(false)}>
+          Try again
+        </ShortcutButton>
+      </div>
+    );
+  }
+  return (
+    <div className="photos" data-blurred={isBlurred}>
+      {photoUrls.map((photoUrl, index) => (
+        <div key={index} className="photo">
+          <img
+            src={getFullPhotoUrl(photoUrl)}
+            alt={photoUrls.length > 1 ? `Option ${'AB'[index]}` : 'Upload under review'}
+            onLoad={onLoad}
+            onError={() => setHasFailed(true)}
+          />
+        </div>
+      ))}
+      {isReported && (
+        <ShortcutButton
+          shortcut="v"
+          className="button blur-toggle"
+          onPress={() => setIsBlurred(!isBlurred)}
+        >
+          {isBlurred ? <Eye size={18} /> : <EyeOff size={18} />}
+          {isBlurred ? 'Show photo' : 'Blur photo'}
+        </ShortcutButton>
+      )}
+    </div>
+  );
+}
