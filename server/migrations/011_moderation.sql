@@ -86,6 +86,9 @@ create unlogged table moderation_claims (
   expires_at timestamptz not null
 );
 
+-- Set once the automatic screen has left the verdict to a moderator.
+alter table photos add column is_referred boolean not null default false;
+
 create index on asks (id) where state = 'pending';
 
 alter table moderation_cases enable row level security;

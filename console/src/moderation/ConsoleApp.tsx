@@ -37,9 +37,7 @@ export function ConsoleApp() {
     <main className="sign-in card stack">
       <Brand />
       <h1>Moderation</h1>
-      <p role="status" className="muted">
-        {signOutMessage ?? "Sign in with a moderator's phone number or email."}
-      </p>
+      {signOutMessage && <p role="alert">{signOutMessage}</p>}
       <SignInForm onSignedIn={startSession} />
     </main>
   );

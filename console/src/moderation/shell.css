@@ -166,3 +166,31 @@
     padding: 16px;
   }
 }
+
+@media (max-width: 760px) {
+  .top-bar {
+    padding: 8px 8px 0 16px;
+  }
+
+  .top-bar .brand {
+    flex: 1;
+  }
+
+  .top-bar nav {
+    order: 1;
+    gap: 0;
+    margin: 0;
+  }
+
+  .search {
+    flex: 1 1 120px;
+    order: 2;
+    min-width: 0;
+    margin-right: 8px;
+  }
+
+  .shell :is(button, form, [role='group']) > kbd,
+  .keyboard-hint {
+    display: none;
+  }
+}

@@ -155,6 +155,10 @@ svg {
   background: var(--card);
 }
 
+.input:focus-visible {
+  outline-offset: -1px;
+}
+
 .input::placeholder {
   color: var(--muted);
 }

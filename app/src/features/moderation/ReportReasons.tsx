@@ -2,7 +2,7 @@ import { reasonCodeLabels, reasonCodes, type ReasonCode } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { getQueryResource, useApiMutation } from '../../api/queries';
+import { useApiMutation } from '../../api/queries';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useSheet } from '../../ui/Sheet';
@@ -18,11 +18,8 @@ export function ReportReasons({ target }: { target: SafetyTarget }) {
   const queryClient = useQueryClient();
   const [reportId] = useState(() => createUuid());
   const report = useApiMutation('createReport', {
-    // Hides the target while the socket is down too. Feed cards each check their own ask.
-    onSuccess: () =>
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => getQueryResource(queryKey) !== 'feed',
-      }),
+    // Any cached response may hold the target, and the socket may be down.
+    onSuccess: () => void queryClient.invalidateQueries(),
   });
 
   function sendReport(reasonCode: ReasonCode): void {

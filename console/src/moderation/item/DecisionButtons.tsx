@@ -21,7 +21,7 @@ export function DecisionButtons({ item, canApprove, onDecide }: DecisionButtonsP
     uphold: {
       title: `${upholdLabel}: why?`,
       detail: item.author
-        ? `@${item.author.username} is told the reason, and never the note.`
+        ? `@${item.author.username} is told the reason only.`
         : 'The reason goes in the log.',
     },
     suspend: { title: `Suspend @${item.author?.username}`, detail: suspensionDetail },

@@ -30,7 +30,11 @@ export function EvidencePhotos({ photoUrls, isReported, onLoad }: EvidencePhotos
         <div key={index} className="photo">
           <img
             src={getFullPhotoUrl(photoUrl)}
-            alt={photoUrls.length > 1 ? `Option ${'AB'[index]}` : 'Upload under review'}
+            alt={
+              photoUrls.length > 1
+                ? `Upload ${index + 1} of ${photoUrls.length}`
+                : 'Upload under review'
+            }
             onLoad={onLoad}
             onError={() => setHasFailed(true)}
           />

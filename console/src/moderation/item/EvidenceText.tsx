@@ -1,11 +1,15 @@
 import type { Evidence, ModerationItemType } from '@pov/contract';
 import { Timestamp } from '../ui/time';
 
+function scrollToMessage(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 function ChatExcerpt({ messages }: Pick<Evidence, 'messages'>) {
   return (
     <ol className="plain-list chat" aria-label="The reported message and its neighbours">
       {messages.map(({ id, authorName, authorUsername, body, isReported, createdAt }) => (
-        <li key={id} data-reported={isReported}>
+        <li key={id} ref={isReported ? scrollToMessage : undefined} data-reported={isReported}>
           <p className="caption muted">
             <bdi>{authorName}</bdi> · @{authorUsername} · <Timestamp value={createdAt} />
           </p>

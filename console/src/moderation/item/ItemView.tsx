@@ -1,5 +1,6 @@
 import type { Audience, ModerationItem } from '@pov/contract';
 import { useQuery } from '@tanstack/react-query';
+import { uniq } from 'es-toolkit';
 import { CircleCheck, Eye, SearchX } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useConnection } from '../connection';
@@ -24,7 +25,7 @@ const audienceLabels: Record<Audience, string> = {
 function ItemHeading({ item }: { item: ModerationItem }) {
   return (
     <div className="pills">
-      <h2 className="fill">{getItemTitle(item.targetType)}</h2>
+      <h2 className="item-title">{getItemTitle(item.targetType)}</h2>
       {item.isUrgent && <span className="pill urgent">Urgent</span>}
       {item.author?.isTeen && <span className="pill highlighted">By a teen</span>}
       {item.audience && <span className="pill">{audienceLabels[item.audience]}</span>}
@@ -59,8 +60,8 @@ export function ItemView({ itemId, claimedBy, onDecide, decidedFooter }: ItemVie
   const item = query.data;
   if (!item) return <QueryFallback query={query} />;
 
-  // Only text can be rewritten, so every version of the evidence has the same photos.
-  const photoUrls = item.evidence[0]?.photoUrls ?? [];
+  const photoUrls = uniq(item.evidence.flatMap((evidence) => evidence.photoUrls));
+  const isShortText = photoUrls.length === 0 && item.targetType !== 'message';
   return (
     <div className="item">
       <article className="card stack" aria-label="Current item">
@@ -69,7 +70,12 @@ export function ItemView({ itemId, claimedBy, onDecide, decidedFooter }: ItemVie
         {item.isOpen && claimedBy && (
           <Notice icon={Eye}>{claimedBy} is looking at this too.</Notice>
         )}
-        <section className="evidence stack" aria-label="Evidence" tabIndex={0}>
+        <section
+          className="evidence stack"
+          aria-label="Evidence"
+          data-short-text={isShortText}
+          tabIndex={0}
+        >
           {item.targetType === 'unmatched' && item.isOpen && (
             <>
               <p className="evidence-body user-text">{item.reports[0]?.subject}</p>

@@ -20,6 +20,18 @@
   overflow-y: auto;
 }
 
+.item-title {
+  margin-right: auto;
+}
+
+.evidence[data-short-text='true'] {
+  justify-content: safe center;
+  padding: 24px 8%;
+  border-radius: var(--radius-photo);
+  background: var(--background);
+  text-align: center;
+}
+
 .evidence-body {
   flex: none;
   font-size: 1.375rem;
@@ -80,6 +92,7 @@
 }
 
 .poll-option {
+  background: var(--card);
   padding: 10px 14px;
   border: 1px solid var(--line);
   border-radius: var(--radius-control);

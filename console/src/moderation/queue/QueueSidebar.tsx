@@ -58,7 +58,7 @@ export function QueueSidebar({ queue }: { queue: Queue }) {
           </li>
         )}
       </ul>
-      <p className="caption muted">
+      <p className="keyboard-hint caption muted">
         <kbd>J</kbd> <kbd>K</kbd> to move · <kbd>?</kbd> for all shortcuts
       </p>
     </div>

@@ -7,6 +7,11 @@ begin
   case p_target_type
     when 'user' then
       select id, display_name into author_id, body from users where id = p_target_id;
+      -- A name alone cannot settle a report such as "wrong age".
+      photo_ids := array(
+        select photo_a_id from asks
+        where owner_id = p_target_id and state in ('live', 'closed', 'decided') and audience <> 'circle'
+        order by position desc limit 3);
     when 'ask' then
       select owner_id, question, array_remove(array[photo_a_id, photo_b_id], null)
       into author_id, body, photo_ids

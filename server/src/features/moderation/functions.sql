@@ -53,7 +53,7 @@ begin
   return null;
 end $$;
 
-create trigger publish_to_moderators after update of state, circle_id or delete on photos
+create trigger publish_to_moderators after update of state, circle_id, is_referred or delete on photos
 for each row execute function publish_queue_change();
 
 create trigger publish_pending_to_moderators after insert on asks

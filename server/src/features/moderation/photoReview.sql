@@ -1,3 +1,8 @@
+-- For a photo that the automatic screen was unsure of, or failed on.
+create function refer_photo_to_moderators(p_photo_id uuid) returns void language sql as $$
+  update photos set is_referred = true where id = p_photo_id and state = 'pending' and not is_referred;
+$$;
+
 create function review_photo(p_photo_id uuid, p_action text, p_reason_code text, p_note text)
 returns void language plpgsql security definer set search_path from current as $$
 declare

@@ -1,8 +1,11 @@
 create view pending_ask_photos as
-select photo_a_id as photo_id, question, audience, duration_minutes from asks where state = 'pending'
+select
+  photo_a_id as photo_id, case kind when 'ab' then 'A: ' || question else question end as question,
+  audience, duration_minutes
+from asks where state = 'pending'
 union all
-select photo_b_id, question, audience, duration_minutes from asks
-where state = 'pending' and photo_b_id is not null;
+select photo_b_id, 'B: ' || question, audience, duration_minutes
+from asks where state = 'pending' and photo_b_id is not null;
 
 -- For each photo, the pending ask with the shortest duration.
 create view waiting_asks as
