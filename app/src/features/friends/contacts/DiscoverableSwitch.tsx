@@ -1,22 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useApiMutation } from '../../../api/queries';
-import { SwitchRow } from '../../../ui/ListRow';
-import { storeCurrentUser, useCurrentUser } from '../../accounts/currentUser';
+import { PrivacySwitch } from '../../privacy/PrivacySwitch';
 
 export function DiscoverableSwitch() {
-  const user = useCurrentUser();
-  const queryClient = useQueryClient();
-  const update = useApiMutation('updateMe', {
-    onSuccess: (updatedUser) => storeCurrentUser(queryClient, updatedUser),
-  });
-  const pendingValue = update.isPending ? update.variables.isDiscoverable : undefined;
   return (
-    <SwitchRow
+    <PrivacySwitch
+      field="isDiscoverable"
       label="Let people find me by my number"
       detail="Applies if you sign in with a phone number."
-      value={pendingValue ?? user.isDiscoverable}
-      disabled={update.isPending}
-      onChange={(isDiscoverable) => update.mutate({ isDiscoverable })}
     />
   );
 }
