@@ -1,8 +1,8 @@
 import { reasonCodeLabels, reasonCodes, type ReasonCode } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { useApiMutation } from '../../api/queries';
+import { useDevice } from '../../device/DeviceContext';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useSheet } from '../../ui/Sheet';
@@ -16,7 +16,8 @@ export function ReportReasons({ target }: { target: SafetyTarget }) {
   const { targetType, targetId, author } = target;
   const { showSheet } = useSheet();
   const queryClient = useQueryClient();
-  const [reportId] = useState(() => createUuid());
+  const { createId } = useDevice();
+  const [reportId] = useState(createId);
   const report = useApiMutation('createReport', {
     // Any cached response may hold the target, and the socket may be down.
     onSuccess: () => void queryClient.invalidateQueries(),
