@@ -1,10 +1,12 @@
 import { createApiError, hasRequestBody, type Endpoint } from '@pov/contract';
 import { isPlainObject, isPrimitive, pick } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
+import { ArraySchema } from 'yup';
 
-/** No input nests deeper than a list of primitives, and yup's casts throw on some objects. */
-function isFlatValue(value: unknown): boolean {
-  return Array.isArray(value) ? value.every(isPrimitive) : isPrimitive(value);
+/** No input nests deeper than a list of primitives, and yup's casts throw on other shapes. */
+function isFlatValue(value: unknown, field: unknown): boolean {
+  if (!Array.isArray(value)) return isPrimitive(value);
+  return field instanceof ArraySchema && value.every(isPrimitive);
 }
 
 export function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown {
@@ -19,7 +21,9 @@ export function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown
 
   const allFields: Record<string, unknown> = { ...payload, ...(request.params as object) };
   const fields = pick(allFields, Object.keys(schema.fields));
-  const nestedName = Object.keys(fields).find((name) => !isFlatValue(fields[name]));
+  const nestedName = Object.keys(fields).find(
+    (name) => !isFlatValue(fields[name], schema.fields[name]),
+  );
   if (nestedName)
     throw createApiError('invalid_input', { message: `${nestedName} has the wrong type.` });
   return schema.validateSync(fields);
