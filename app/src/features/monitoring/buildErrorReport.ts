@@ -5,12 +5,16 @@ import {
   type AppErrorReport,
 } from '@pov/contract';
 import { Platform } from 'react-native';
-import { parse as parseStack, type StackFrame } from 'stacktrace-parser';
 
-function formatFrame({ methodName, file, lineNumber, column }: StackFrame): string {
-  // A path on iOS holds the id of the installation, and Hermes prefixes "address at ".
-  const fileName = file?.replace(/\?.*/, '').split(/[/ ]/).at(-1);
-  return `${methodName} (${fileName}:${lineNumber}:${column})`;
+/** As in `at FeedCard (address at /path/main.jsbundle:1:204816)`, which stacktrace-parser misreads. */
+const hermesFramePattern = /^ +at (\S+) \((?:.*[/ ])?([\w.-]+:\d+:\d+)\)$/gm;
+
+/** Drops each file's directory, which on iOS holds the id of the installation. */
+function parseFrames(stack: string): string[] {
+  return Array.from(
+    stack.matchAll(hermesFramePattern),
+    ([, functionName, location]) => `${functionName} (${location})`,
+  );
 }
 
 /** Keeps the class name and code locations of `thrown`. Its message may quote the user's text. */
@@ -24,8 +28,7 @@ export function buildErrorReport(
     name: error && errorNamePattern.test(error.name) ? error.name : 'Error',
     origin,
     platform: Platform.select({ ios: 'ios', android: 'android', default: 'other' }),
-    frames: parseStack(stack)
-      .map(formatFrame)
+    frames: parseFrames(stack)
       .filter((frame) => stackFramePattern.test(frame))
       .slice(0, maxStackFrameCount),
   };

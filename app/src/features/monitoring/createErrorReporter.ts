@@ -7,10 +7,12 @@ const storageKey = 'errorReport';
 
 /**
  * Saves the latest report before sending it, since a fatal error ends the app before a request
- * completes. Neither function rejects: a failure to report must not raise another error.
+ * completes. Nothing here rejects: a failure to report must not raise another error.
  */
 export function createErrorReporter(api: ApiClient, storage: KeyValueStorage) {
-  async function sendSavedReport(): Promise<void> {
+  let previousSend = Promise.resolve();
+
+  async function sendAndDeleteReport(): Promise<void> {
     try {
       const savedReport = await storage.getItem(storageKey);
       if (!savedReport) return;
@@ -22,10 +24,15 @@ export function createErrorReporter(api: ApiClient, storage: KeyValueStorage) {
     await storage.removeItem(storageKey).catch(noop);
   }
 
+  /** Sends run in sequence, so that two of them never read the same report. */
+  function sendSavedReport(): void {
+    previousSend = previousSend.then(sendAndDeleteReport);
+  }
+
   /** Resolves once the report is saved. */
   async function reportError(error: unknown, origin: AppErrorReport['origin']): Promise<void> {
     await storage.setItem(storageKey, JSON.stringify(buildErrorReport(error, origin))).catch(noop);
-    void sendSavedReport();
+    sendSavedReport();
   }
 
   return { sendSavedReport, reportError };
