@@ -42,7 +42,6 @@ export async function bundleWebPages(config: InlineConfig, outputDirectory: stri
   };
   await runVite(
     mergeConfig(config, {
-      logLevel: 'warn',
       plugins: [toolingCheck],
       build: { outDir: outputDirectory, emptyOutDir: true },
     }),
@@ -60,6 +59,6 @@ async function copySqlFiles(outputDirectory: string): Promise<void> {
 /** The server finds `migrations/` and `src/` one level above its code, so the code goes in `bin/`. */
 export async function buildRelease(outputDirectory: string): Promise<void> {
   await bundleServer(serverEntryPoints, join(outputDirectory, 'bin'));
-  await bundleWebPages(consoleViteConfig, join(outputDirectory, 'web'));
+  await bundleWebPages({ ...consoleViteConfig, logLevel: 'warn' }, join(outputDirectory, 'web'));
   await copySqlFiles(outputDirectory);
 }

@@ -1,12 +1,15 @@
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
-import { sumBy } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
 import { load as loadModel } from 'nsfwjs/core';
 import { MobileNetV2MidModel } from 'nsfwjs/models/mobilenet_v2_mid';
 import { modelInputEdge, type PhotoScores } from './thresholds';
 
 const unsafeClassNames = new Set(['Porn', 'Hentai', 'Sexy']);
 const explicitClassNames = new Set(['Porn', 'Hentai']);
+
+// nsfwjs prints a notice that would break the JSON log. This affects only the worker thread.
+console.info = noop;
 
 await tf.setBackend('wasm');
 // The weights ship in the nsfwjs package, so nothing is downloaded.

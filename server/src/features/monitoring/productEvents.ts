@@ -15,4 +15,12 @@ export const productEvents: ProductEventDefinitions = {
   castVote: { name: 'vote_cast' },
   setReason: { name: 'reason_set' },
   decideAsk: { name: 'ask_decided' },
+  openAskToEveryone: { name: 'ask_opened_to_everyone' },
+  spendPoints: { name: 'points_spent', fields: ['kind'] },
+  addFriend: { name: 'friend_added' },
+  createCircle: { name: 'circle_created' },
+  joinCircle: { name: 'circle_joined' },
+  sendMessage: { name: 'message_sent' },
+  createPoll: { name: 'poll_created' },
+  addCartItem: { name: 'cart_item_added' },
 };
