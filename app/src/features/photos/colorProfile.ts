@@ -1,6 +1,9 @@
 import type { SkColorFilter } from '@shopify/react-native-skia';
+import { toByteArray } from 'base64-js';
 import { range, sum } from 'es-toolkit';
 import type { SkiaApi } from '../../device/photos';
+import cmykProfile from './cmykProfile.json';
+import { listSegments, prependSegment, readAscii, readInteger } from './jpegSegments';
 
 // Skia's CPU surface has no colour space on a phone, so it would copy Display P3 values unconverted,
 // while its WebAssembly build converts them. Doing the conversion here gives both the same result.
@@ -9,7 +12,9 @@ const segmentSignature = 'ICC_PROFILE\0';
 /** The signature is followed by a chunk index and a chunk count. */
 const segmentHeaderLength = segmentSignature.length + 2;
 const app2Marker = 0xffe2;
-const startOfScanMarker = 0xffda;
+/** Baseline, extended and progressive. */
+const frameMarkers = [0xffc0, 0xffc1, 0xffc2];
+const channelCountOffset = 5;
 const tagTableOffset = 128;
 const tagEntryLength = 12;
 
@@ -20,25 +25,21 @@ const xyzToSrgb = [
   [0.0719453, -0.2289914, 1.4052427],
 ];
 
-export function readAscii(bytes: Uint8Array, offset: number, length: number): string {
-  return String.fromCharCode(...bytes.subarray(offset, offset + length));
+function findProfileSegment(bytes: Uint8Array): Uint8Array | undefined {
+  return listSegments(bytes).find(
+    ({ marker, payload }) =>
+      marker === app2Marker && readAscii(payload, 0, segmentSignature.length) === segmentSignature,
+  )?.payload;
 }
 
-/** Big-endian, and signed at a `length` of 4. Bytes past the end are left out. */
-function readInteger(bytes: Uint8Array, offset: number, length: 2 | 4): number {
-  return bytes.subarray(offset, offset + length).reduce((value, byte) => (value << 8) | byte, 0);
-}
-
-function findProfileSegment(jpeg: Uint8Array): Uint8Array | null {
-  let offset = 2;
-  while (jpeg[offset] === 0xff && readInteger(jpeg, offset, 2) !== startOfScanMarker) {
-    const endOffset = offset + 2 + readInteger(jpeg, offset + 2, 2);
-    const segment = jpeg.subarray(offset + 4, endOffset);
-    const hasSignature = readAscii(segment, 0, segmentSignature.length) === segmentSignature;
-    if (readInteger(jpeg, offset, 2) === app2Marker && hasSignature) return segment;
-    offset = endOffset;
-  }
-  return null;
+/** Gives a CMYK JPEG without a profile the default one, since Skia alone would tint it green. */
+export function ensureCmykProfile(bytes: Uint8Array): Uint8Array {
+  const frameHeader = listSegments(bytes).find(({ marker }) => frameMarkers.includes(marker));
+  const isCmyk = frameHeader?.payload[channelCountOffset] === 4;
+  if (!isCmyk || findProfileSegment(bytes)) return bytes;
+  const signature = Array.from(segmentSignature, (character) => character.charCodeAt(0));
+  const payload = new Uint8Array([...signature, 1, 1, ...toByteArray(cmykProfile.base64)]);
+  return prependSegment(bytes, { marker: app2Marker, payload });
 }
 
 /** The XYZ values of one primary, or null if the profile has no tag named `tagName`. */

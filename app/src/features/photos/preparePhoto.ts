@@ -1,7 +1,8 @@
 import { createApiError, limits, type ApiError } from '@pov/contract';
 import { toByteArray } from 'base64-js';
 import type { SkiaApi } from '../../device/photos';
-import { extractColorFilter, readAscii } from './colorProfile';
+import { ensureCmykProfile, extractColorFilter } from './colorProfile';
+import { readAscii } from './jpegSegments';
 import { decodeImage, encodeJpeg, linearSampling, renderImage, type Size } from './skiaCanvas';
 
 /** High, since this copy stays on the phone and is encoded once more for the upload. */
@@ -27,7 +28,7 @@ function createDecodeError(bytes: Uint8Array): ApiError {
 }
 
 export function preparePhoto(skia: SkiaApi, originalBase64: string): PreparedPhoto {
-  const bytes = toByteArray(originalBase64);
+  const bytes = ensureCmykProfile(toByteArray(originalBase64));
   const paint = skia.Paint();
   paint.setColorFilter(extractColorFilter(skia, bytes));
   const original = decodeImage(skia, bytes);
