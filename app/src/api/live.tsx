@@ -10,7 +10,7 @@ import { useDevice } from '../device/DeviceContext';
 import { createRequiredContext } from '../state/createRequiredContext';
 import { useServerConnection } from './ApiContext';
 import { probeServer } from './connectivity';
-import { getQueryResource, invalidateResource } from './queries';
+import { getQueryResource, invalidateResource, refetchQueries } from './queries';
 import type { Session } from './session';
 
 const [LiveContext, useLiveClient] = createRequiredContext<LiveClient>('LiveContext');
@@ -18,9 +18,7 @@ export { useLiveClient };
 
 /** Feeds are left alone, so that no card moves under a thumb. Each card checks its own ask. */
 function refetchAllButFeeds(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => getQueryResource(queryKey) !== 'feed',
-  });
+  void refetchQueries(queryClient, ({ queryKey }) => getQueryResource(queryKey) !== 'feed');
 }
 
 function applyEvent(queryClient: QueryClient, userTopic: Topic, event: LiveClientEvent): void {

@@ -14,6 +14,7 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type Query,
   type QueryClient,
   type QueryKey,
   type UseInfiniteQueryOptions,
@@ -45,17 +46,42 @@ export function getQueryResource([name]: QueryKey): Resource | undefined {
   return (endpoints as Record<string, Endpoint>)[String(name)]?.resource;
 }
 
+/** A first fetch may predate the change too. Invalidating alone would not restart it. */
+export async function refetchQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) =>
+      getQueryResource(query.queryKey) !== undefined &&
+      query.state.data === undefined &&
+      predicate(query),
+  });
+  await queryClient.invalidateQueries({ predicate });
+}
+
 /** Refetches the queries that read `resource`: all of them, or those whose input holds `id`. */
 export function invalidateResource(
   queryClient: QueryClient,
   resource: Resource,
   id?: string | null,
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) =>
+  return refetchQueries(
+    queryClient,
+    ({ queryKey }) =>
       getQueryResource(queryKey) === resource &&
       (!id || Object.values(queryKey[1] as object).includes(id)),
-  });
+  );
+}
+
+/** Keeps an earlier `not_found`, so that a failed refetch cannot bring back data that is gone. */
+function throwQueryError(
+  query: { client: QueryClient; queryKey: QueryKey },
+  error: unknown,
+): never {
+  const previousError = query.client.getQueryState(query.queryKey)?.error;
+  throw hasErrorCode(previousError, 'not_found') ? previousError : error;
 }
 
 export function useApiQuery<Name extends EndpointName>(
@@ -66,12 +92,7 @@ export function useApiQuery<Name extends EndpointName>(
   const api = useApi();
   return useQuery<Output<Name>>({
     queryKey: buildQueryKey(name, input),
-    queryFn: ({ client, queryKey }) =>
-      api[name](input).catch((error: unknown) => {
-        // A failed refetch must not bring back cached data that the server has said is gone.
-        const previousError = client.getQueryState(queryKey)?.error;
-        throw hasErrorCode(previousError, 'not_found') ? previousError : error;
-      }),
+    queryFn: (context) => api[name](input).catch((error) => throwQueryError(context, error)),
     ...options,
   });
 }
@@ -86,7 +107,10 @@ export function useApiPages<Name extends PagedEndpointName>(
   const queryOptions: PagedQueryOptions<Output<Name>> = {
     queryKey: buildQueryKey(name, input),
     // The first page's cursor comes back from the stored cache as null.
-    queryFn: ({ pageParam }) => api[name]({ ...input, cursor: pageParam ?? undefined }),
+    queryFn: (context) =>
+      api[name]({ ...input, cursor: context.pageParam ?? undefined }).catch((error) =>
+        throwQueryError(context, error),
+      ),
     initialPageParam: undefined,
     getNextPageParam: (page) => (page as Page<unknown>).cursor,
     ...options,

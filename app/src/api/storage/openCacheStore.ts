@@ -13,7 +13,7 @@ import type { DocumentFormat } from './documents';
 import { getResponseSignature, selectStoredQueries, type DehydratedQuery } from './storedQueries';
 
 const cacheFormat: DocumentFormat = { name: 'cache', migrations: [] };
-const saveIntervalMs = 1000;
+const saveIntervalMs = 3000;
 
 interface CacheDocument {
   clockOffsetMs: number;
@@ -70,7 +70,7 @@ export async function openCacheStore(
 
   /** Returns the function that stops saving. */
   function saveOnChange(): () => void {
-    const scheduleSave = throttle(() => void saveCache(), saveIntervalMs, { edges: ['trailing'] });
+    const scheduleSave = throttle(() => void saveCache(), saveIntervalMs);
     const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && ['success', 'error'].includes(event.action.type))
         scheduleSave();

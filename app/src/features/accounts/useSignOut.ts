@@ -5,7 +5,8 @@ import { useSession } from '../../api/session';
 import { useAccountStorage } from '../../api/storage/AccountStorageContext';
 import { useDevice } from '../../device/DeviceContext';
 import { useShowConfirmation } from '../../ui/dialogs';
-import { draftAtom, hasContent, type Draft } from '../asks/compose/draft';
+import { draftAtom, hasContent } from '../asks/compose/draft';
+import { unsentMessageCountAtom } from '../chat/chatState';
 import type { OutboxEntry } from '../outbox/outboxItems';
 import { useOutbox } from '../outbox/useOutbox';
 
@@ -25,13 +26,15 @@ export function useForgetAccount(): (notice?: string) => Promise<void> {
 }
 
 /** "your ask “Too loud?”", "2 votes", "your draft". */
-function listUnsentWork(entries: OutboxEntry[], draft: Draft): string[] {
+function listUnsentWork(entries: OutboxEntry[], atomStore: ReturnType<typeof useStore>): string[] {
+  const messageCount = atomStore.get(unsentMessageCountAtom);
   const asks = entries.filter(({ item }) => item.kind === 'ask');
   const voteCount = entries.filter(({ item, failure }) => item.kind === 'vote' && !failure).length;
   return compact([
     ...asks.map(({ item }) => `your ask “${item.question}”`),
     voteCount > 0 && formatCount(voteCount, 'vote'),
-    hasContent(draft) && 'your draft',
+    messageCount > 0 && formatCount(messageCount, 'message'),
+    hasContent(atomStore.get(draftAtom)) && 'your draft',
   ]);
 }
 
@@ -42,7 +45,7 @@ export function useSignOut(): () => void {
   const showConfirmation = useShowConfirmation();
   const forgetAccount = useForgetAccount();
   return () => {
-    const unsentWork = listUnsentWork(outbox.listEntries(), atomStore.get(draftAtom));
+    const unsentWork = listUnsentWork(outbox.listEntries(), atomStore);
     showConfirmation({
       title: 'Sign out?',
       message:

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { Button } from '../../ui/Button';
-import { useShowConfirmation } from '../../ui/dialogs';
 import { Card, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { EntryStatus } from './EntryStatus';
 import type { OutboxEntry, QueuedAsk } from './outboxItems';
 import { QueuedPhotos } from './QueuedPhotos';
 import { UploadProgress } from './UploadProgress';
+import { useDiscardQueuedAsk } from './useDiscardQueuedAsk';
 import { useEditQueuedAsk } from './useEditQueuedAsk';
 import { useOutbox } from './useOutbox';
 
@@ -22,27 +22,13 @@ interface QueuedAskCardProps {
 export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCardProps) {
   const api = useApi();
   const outbox = useOutbox();
-  const showConfirmation = useShowConfirmation();
   const editAsk = useEditQueuedAsk(onEdit);
-  const discarding = useMutation({ mutationFn: () => outbox.removeItem(ask) });
+  const confirmDiscard = useDiscardQueuedAsk(ask);
   const posting = useMutation({
     mutationFn: () => outbox.enqueueItem({ ...ask, queuedAtMs: Date.now() }),
   });
   // Any response puts the app online, which resumes the queue.
   const probing = useMutation({ mutationFn: () => api.getHealth(undefined) });
-
-  function confirmDiscard(): void {
-    const mayBePosted = !entry.failure && ask.photos.every(({ uploadedId }) => uploadedId);
-    showConfirmation({
-      title: 'Discard this ask?',
-      message: mayBePosted
-        ? 'It may have been posted just before the connection dropped. If so, you can delete it from My asks.'
-        : "It won't be posted, and its photos are deleted from this app.",
-      confirmLabel: 'Discard ask',
-      isDestructive: true,
-      onConfirm: () => discarding.mutate(),
-    });
-  }
 
   const buttonProps = { isCompact: true, style: layoutStyles.fill };
   return (

@@ -1,11 +1,4 @@
-import {
-  ApiError,
-  getBackoffDelayMs,
-  hasErrorCode,
-  type ApiClient,
-  type Ask,
-  type Output,
-} from '@pov/contract';
+import { ApiError, getBackoffDelayMs, type ApiClient, type Ask, type Output } from '@pov/contract';
 import { matchMutation, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
@@ -56,11 +49,6 @@ function classifyError(error: unknown): never {
   throw new OutboxFailure(error.code, error.message);
 }
 
-/** Without a response, the mutation pauses until the app is online, so it needs no delay. */
-function getRetryDelayMs(failureCount: number, error: Error): number {
-  return hasErrorCode(error, 'unreachable') ? 0 : getBackoffDelayMs(failureCount + 1);
-}
-
 /**
  * Restores the account's queue of votes and asks, each of which is one mutation of `queryClient`.
  * Restored items stay paused until `queryClient.resumePausedMutations` is called.
@@ -69,6 +57,7 @@ export async function openOutbox({ queryClient, api, storage, listener }: Outbox
   const mutationCache = queryClient.getMutationCache();
   const directory = storage.openDirectory('outbox');
   const persister = createOutboxPersister(storage);
+  const delayedItems = new WeakSet<OutboxItem>();
 
   function listEntries(): OutboxEntry[] {
     return mutationCache.findAll({ mutationKey: outboxKey }).map(toOutboxEntry);
@@ -140,7 +129,7 @@ export async function openOutbox({ queryClient, api, storage, listener }: Outbox
     gcTime: Infinity,
     meta: { showsOwnError: true },
     retry: (_, error) => !(error instanceof OutboxFailure),
-    retryDelay: getRetryDelayMs,
+    retryDelay: getBackoffDelayMs,
     onSuccess(_, item) {
       if (!isQueued(item)) return;
       if (delayedItems.has(item)) listener.onSentLate(item);
@@ -149,7 +138,6 @@ export async function openOutbox({ queryClient, api, storage, listener }: Outbox
     },
   });
 
-  const delayedItems = new WeakSet<OutboxItem>();
   mutationCache.subscribe((event) => {
     if (event.type !== 'updated' || !matchMutation({ mutationKey: outboxKey }, event.mutation))
       return;

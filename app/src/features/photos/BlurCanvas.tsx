@@ -83,7 +83,8 @@ export function BlurCanvas(props: BlurCanvasProps) {
   }
 
   return (
-    <PhotoFrame uri={preview.uri} badge={badge} style={layoutStyles.fill}>
+    // A blurred backdrop would look like part of the blur.
+    <PhotoFrame hidesBackdrop uri={preview.uri} badge={badge} style={layoutStyles.fill}>
       {preview.isError && <PhotoPlaceholder message="Couldn't blur this photo" />}
       {spots.map(({ x, y, radius }, index) => (
         <View

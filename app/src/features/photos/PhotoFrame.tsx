@@ -9,18 +9,28 @@ export interface PhotoFrameProps {
   /** "A" or "B". */
   badge?: string;
   isHighlighted?: boolean;
+  hidesBackdrop?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** Shows the whole photo, so an outfit keeps its shoes. A blurred copy fills the rest of the frame. */
-export function PhotoFrame({ uri, badge, isHighlighted, style, children }: PhotoFrameProps) {
+export function PhotoFrame({
+  uri,
+  badge,
+  isHighlighted,
+  hidesBackdrop,
+  style,
+  children,
+}: PhotoFrameProps) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
       {uri !== undefined && (
         <>
-          <Image source={{ uri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
+          {!hidesBackdrop && (
+            <Image source={{ uri }} resizeMode="stretch" blurRadius={16} style={styles.backdrop} />
+          )}
           <Image
             source={{ uri }}
             resizeMode="contain"

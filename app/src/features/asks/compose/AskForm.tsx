@@ -109,7 +109,7 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
         <Column>
           <AudienceField value={{ audience, circleId }} onChange={updateDraft} />
           <Text variant="caption" color="muted">
-            Photos are checked first. What you blur never leaves your phone.
+            What you blur never leaves your phone.
           </Text>
         </Column>
       </ScrollBody>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
@@ -20,6 +21,16 @@ const sourceButtons = [
   { source: 'camera', label: 'Camera', icon: Camera },
   { source: 'library', label: 'Library', icon: Images },
 ] as const;
+
+/** The share of the row that "Add photo B" takes. */
+const emptySlotFraction = 0.3;
+
+/** Fits the row to its tallest photo, within what leaves the question on the screen. */
+function getRowAspectRatio(photos: EditablePhoto[]): number {
+  const slotFraction = photos.length === 1 ? 1 - emptySlotFraction : 0.5;
+  const photoAspectRatio = Math.min(...photos.map(({ width, height }) => width / height));
+  return clamp(photoAspectRatio / slotFraction, 1.1, 1.55);
+}
 
 interface AddPhotoButtonProps {
   label: string;
@@ -69,7 +80,7 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
 
   return (
     <Column gap="xs">
-      <Row gap="sm" style={styles.row}>
+      <Row gap="sm" style={[styles.row, { aspectRatio: getRowAspectRatio(photos) }]}>
         {photos.map((photo, index) => (
           <DraftPhoto
             key={photo.id}
@@ -113,14 +124,14 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { height: 300, alignItems: 'stretch' },
+  row: { width: '100%', alignItems: 'stretch' },
   slot: {
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.muted,
     borderRadius: radii.photo,
   },
-  narrowSlot: { width: '30%' },
+  narrowSlot: { width: `${100 * emptySlotFraction}%` },
   addButton: { flex: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.xs },
   sourceButtons: { padding: spacing.md, paddingTop: 0 },
 }));
