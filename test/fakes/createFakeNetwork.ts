@@ -20,13 +20,20 @@ export function createFakeNetwork() {
     return getAdapter('fetch')(config);
   }
 
+  function openSocket(url) {
+    const socket = new WebSocket(url);
+    network.sockets.push(socket);
+    return socket;
+  }
+
   const network = {
     isReachable: true,
     requests: [],
+    sockets: [],
     interceptRequest: (_config, send) => send(),
     ...createSimulatedNetwork(
       (config) => network.interceptRequest(config, () => sendRequest(config)),
-      (url) => new WebSocket(url),
+      openSocket,
     ),
   };
   return network;
