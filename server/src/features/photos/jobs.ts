@@ -16,9 +16,13 @@ export function createPhotoJobs({ database: { system }, ports }: Services): Job[
         const bytes = photo && (await ports.photoStore.getPhoto(buildStoreKey(photoId, 'card')));
         if (!bytes) return;
 
-        const result = await ports.photoScreen.screenPhoto({ bytes, isTeen: photo.isTeen });
-        if (result === 'unsure') return;
-        await system.execute(sql`select resolve_photo(${photoId}, ${result}, 'screening')`);
+        try {
+          const result = await ports.photoScreen.screenPhoto({ bytes, isTeen: photo.isTeen });
+          if (result === 'unsure') return;
+          await system.execute(sql`select resolve_photo(${photoId}, ${result}, 'screening')`);
+        } finally {
+          await system.execute(sql`select refer_photo_to_moderators(${photoId})`);
+        }
       },
     },
   ];
