@@ -197,6 +197,16 @@ describe('a request', () => {
     ['the ask is removed', () => world.query(`select remove_ask($1, 'other')`, [ask.id])],
     ['the asker blocks the Pro', () => world.insertBlock(asker, pro)],
     ['the Pro blocks the asker', () => world.insertBlock(pro, asker)],
+    [
+      'the Pro reports the ask',
+      () =>
+        pro.api.createReport({
+          id: randomUUID(),
+          targetType: 'ask',
+          targetId: ask.id,
+          reasonCode: 'other',
+        }),
+    ],
     ['the Pro is suspended', () => setProStatus('suspended')],
     ['the Pro is deleted', () => setProStatus('deleted')],
     [

@@ -78,3 +78,7 @@ for each statement execute function refund_requests_of_users('user_a');
 create trigger refund_pro_requests after delete on circle_members
 referencing old table as changed_rows
 for each statement execute function refund_requests_of_users('user_id');
+
+create trigger refund_pro_requests after insert on reports
+referencing new table as changed_rows
+for each statement execute function refund_requests_of_users('reporter_id');
