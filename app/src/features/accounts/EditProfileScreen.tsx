@@ -6,7 +6,6 @@ import { useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { getValidationMessage } from '../../ui/getValidationMessage';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { CityField } from './CityField';
@@ -59,9 +58,6 @@ export function EditProfileScreen() {
           city={city}
           onChange={(option) => setChanges((current) => ({ ...current, city: option }))}
         />
-        <Text variant="caption" color="muted">
-          People see your name, username and city, never where you are.
-        </Text>
       </ScrollBody>
     </Screen>
   );

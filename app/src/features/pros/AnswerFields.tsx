@@ -22,6 +22,8 @@ export function AnswerFields({ ask }: { ask: Ask }) {
       <ErrorText message={isSubmitted && verdict === null ? 'Choose your verdict.' : null} />
       <TextField
         multiline
+        numberOfLines={5}
+        textAlignVertical="top"
         label="Your note"
         placeholder="What works, and what would you change?"
         value={note}
