@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createNetworkError } from '../../dev/preview/device/createSimulatedNetwork';
 import { fillField, pressButton, pressControl } from '../app/support/actions';
 import { setUpApp } from '../app/support/setUpApp';
 import {
@@ -73,6 +74,24 @@ test('extending shows the new time left', async () => {
   expect(await screen.findByText('Live · 2 hours')).toBeOnTheScreen();
 });
 
+test('extending again after a lost response charges once', async () => {
+  const { asker, ask } = await createAsker(10);
+  const { network } = (await openAsk(asker, ask)).device;
+  const { interceptRequest } = network;
+  network.interceptRequest = async (config, sendRequest) => {
+    const response = await sendRequest();
+    if (config.url === '/points/spend') throw createNetworkError(config);
+    return response;
+  };
+  await pressButton('Extend, 5 points');
+  await screen.findByText(/^Can't connect/);
+
+  network.interceptRequest = interceptRequest;
+  await pressButton('Extend, 5 points');
+
+  expect(await screen.findByText('One hour added. You have 5 points left.')).toBeOnTheScreen();
+});
+
 test('a boosted ask shows how long its boost lasts instead of the button', async () => {
   const { asker, ask } = await createAsker(10);
   await openAsk(asker, ask);
@@ -112,6 +131,23 @@ describe('with an open Pro request', () => {
     await pressButton('Decline');
     await pressButton('Decline request');
     await waitFor(async () => expect(await getPoints(asker)).toBe(20));
+  });
+
+  test("the Pro's profile says that it is waiting", async () => {
+    await launchApp({ user: pro });
+    await pressControl('tab', 'Profile');
+    expect(await screen.findByText('1 request waiting for you')).toBeOnTheScreen();
+  });
+
+  test('a reported note vanishes for the asker', async () => {
+    await pro.api.answerProRequest({ requestId, verdict: 'no', note: 'Try the navy one.' });
+    await openAsk(asker, ask);
+    await pressButton("Options for Lena's note");
+    await pressButton('Report Pro note');
+    await pressButton('Something else');
+    await pressButton('Done');
+    await screen.findByText('Verdict: Not this one');
+    await waitFor(() => expect(screen.queryAllByText('Try the navy one.').length).toBe(0));
   });
 
   test('the verdict arrives live on the ask', async () => {

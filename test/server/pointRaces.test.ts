@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  createLiveAsk,
   createPro,
   getPoints,
   grantPoints,
@@ -62,7 +63,7 @@ const stepArbitrary = fc.record({
 async function createScene() {
   const users = await Promise.all(Array.from({ length: userCount }, () => createPro(world)));
   await Promise.all(users.map((user) => grantPoints(world, user, 42)));
-  const asks = await Promise.all(users.map((user) => world.createAsk(user)));
+  const asks = await Promise.all(users.map((user) => createLiveAsk(world, user)));
   return { users, asks, requestIds: users.map(() => users.map(() => randomUUID())) };
 }
 

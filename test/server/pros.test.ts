@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
+  createLiveAsk,
   createPro,
   getPoints,
   grantPoints,
@@ -24,7 +25,7 @@ const answerRequest = (fields = {}) =>
 
 async function createAsker(userFields = {}, askFields = {}) {
   asker = await world.createUser({ displayName: 'Sam', ...userFields });
-  ask = await world.createAsk(asker, { audience: 'friends', ...askFields });
+  ask = await createLiveAsk(world, asker, { audience: 'friends', ...askFields });
   await grantPoints(world, asker, 50);
 }
 
@@ -94,7 +95,7 @@ describe('choosing a Pro', () => {
   test("a circle's ask goes only to a Pro in that circle", async () => {
     await world.insertFriendship(asker, await createPro(world));
     const circle = await world.insertCircle(asker, [pro]);
-    ask = await world.createAsk(asker, { audience: 'circle', circleId: circle.id });
+    ask = await createLiveAsk(world, asker, { audience: 'circle', circleId: circle.id });
     await expectProAvailable();
   });
 
@@ -134,7 +135,7 @@ describe('a request', () => {
   });
 
   test("opens none of the asker's other asks to the Pro", async () => {
-    const otherAsk = await world.createAsk(asker, { audience: 'friends' });
+    const otherAsk = await createLiveAsk(world, asker, { audience: 'friends' });
     await expect(pro.api.getAsk({ askId: otherAsk.id })).rejects.toMatchObject({ status: 404 });
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { createLiveAsk } from '../support/points';
 import { setUpWorld } from '../support/setUpWorld';
 
 const world = await setUpWorld();
@@ -44,7 +45,7 @@ beforeEach(async () => {
     world.createUser({ displayName: 'Priya' }),
     world.createUser(),
   ]);
-  ask = await world.createAsk(owner, { question: 'This bag?' });
+  ask = await createLiveAsk(world, owner, { question: 'This bag?' });
   await world.castVote(voter, ask, 'yes');
   token = randomUUID();
   await voter.api.registerPushDevice({ token });
@@ -172,7 +173,10 @@ describe('during quiet hours', () => {
   });
 
   test('held milestones collapse to the newest per ask, and other pushes are all delivered', async () => {
-    const [popularAsk, otherAsk] = [await world.createAsk(voter), await world.createAsk(voter)];
+    const [popularAsk, otherAsk] = [
+      await createLiveAsk(world, voter),
+      await createLiveAsk(world, voter),
+    ];
     await world.query(
       `select set_config('app.user_id', id::text, true), cast_vote($2, 'yes') from unnest($1::uuid[]) id`,
       [await world.insertUsers(10), popularAsk.id],

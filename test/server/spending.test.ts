@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { getPoints, grantPoints, spendPoints } from '../support/points';
+import { createLiveAsk, getPoints, grantPoints, spendPoints } from '../support/points';
 import { setUpWorld } from '../support/setUpWorld';
 
 const world = await setUpWorld();
@@ -33,7 +33,7 @@ function endBoost() {
 
 beforeEach(async () => {
   owner = await world.createUser();
-  ask = await world.createAsk(owner);
+  ask = await createLiveAsk(world, owner);
   await grantPoints(world, owner, 30);
 });
 
@@ -77,7 +77,7 @@ describe('extending', () => {
   });
 
   test('is refused for an open-ended ask', async () => {
-    ask = await world.createAsk(owner, { duration: 'open' });
+    ask = await createLiveAsk(world, owner, { duration: 'open' });
     await expectFreeRefusal(extendAsk(), 'ask_open_ended');
   });
 });
@@ -94,7 +94,7 @@ describe('boosting', () => {
     await world.query(`update asks set state = 'closed' where state = 'live' and id <> $1`, [
       ask.id,
     ]);
-    const newerAsk = await world.createAsk(owner);
+    const newerAsk = await createLiveAsk(world, owner);
     await boostAsk();
     expect(await getFirstFeedAskId()).toBe(ask.id);
     await endBoost();
@@ -152,7 +152,7 @@ test('a spend beyond the balance changes nothing, and says how to earn what is m
 });
 
 test('racing spends on two asks stop at a balance of 0', async () => {
-  const asks = [ask, await world.createAsk(owner)];
+  const asks = [ask, await createLiveAsk(world, owner)];
   const results = await Promise.allSettled(
     Array.from({ length: 10 }, (_, index) => spendPoints(owner, asks[index % 2], 'extend')),
   );
@@ -163,7 +163,7 @@ test('racing spends on two asks stop at a balance of 0', async () => {
 
 describe('the ledger', () => {
   test("lists each entry with its ask's question, newest first", async () => {
-    const otherAsk = await world.createAsk(viewer, { question: 'This hat?' });
+    const otherAsk = await createLiveAsk(world, viewer, { question: 'This hat?' });
     await world.castVote(owner, otherAsk, 'yes');
     await viewer.api.decideAsk({ askId: otherAsk.id, decision: 'yes' });
     await extendAsk();
@@ -176,7 +176,7 @@ describe('the ledger', () => {
   });
 
   test('omits the question of an ask that the user may no longer see', async () => {
-    await world.castVote(owner, await world.createAsk(viewer));
+    await world.castVote(owner, await createLiveAsk(world, viewer));
     await world.insertBlock(viewer, owner);
     const [entry] = (await owner.api.listPointTransactions({})).items;
     expect(entry).toMatchObject({ delta: 1, askId: null, question: null });

@@ -28,6 +28,15 @@ export async function createPro(world, { correctCalls = 80, ...fields } = {}) {
   return pro;
 }
 
+/** A live ask whose photo has a row but no file, which spares the upload and the screening. */
+export async function createLiveAsk(world, owner, fields = {}) {
+  const [photo] = await world.query(
+    `insert into photos (owner_id, state, width, height) values ($1, 'approved', 3, 4) returning id`,
+    [owner.id],
+  );
+  return world.createAsk(owner, { photoAId: photo.id, ...fields });
+}
+
 export function spendPoints(owner, ask, kind, fields = {}) {
   return owner.api.spendPoints({ id: randomUUID(), kind, askId: ask.id, ...fields });
 }
