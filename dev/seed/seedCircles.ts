@@ -39,7 +39,7 @@ async function seedCart(circleId: string, { people, waitForJobs }: Demo): Promis
 
   const ask = await maya.api.createAsk({
     id: randomUUID(),
-    question: 'Navy or red for the four of us?',
+    question: 'Navy or red for all of us?',
     photoAId: navy.photoId,
     photoBId: red.photoId,
     duration: '1w',

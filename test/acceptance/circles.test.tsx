@@ -85,8 +85,10 @@ test('after a dropped connection, chat shows each message once and in order', as
   await screen.findByText('Message 4');
 
   // The list is inverted, so the newest message comes first.
-  const bodies = screen.getAllByText(/^Message \d$/).map(({ props }) => props.children);
-  expect(bodies).toEqual(['Message 4', 'Message 3', 'Message 2', 'Message 1', 'Message 0']);
+  await waitFor(() => {
+    const bodies = screen.getAllByText(/^Message \d$/).map(({ props }) => props.children);
+    expect(bodies).toEqual(['Message 4', 'Message 3', 'Message 2', 'Message 1', 'Message 0']);
+  });
 });
 
 test('while chat is unavailable, polls, the cart and asks work', async () => {
@@ -98,7 +100,7 @@ test('while chat is unavailable, polls, the cart and asks work', async () => {
   await openCircle({ device });
   expect(await screen.findByText('Chat unavailable')).toBeOnTheScreen();
 
-  await pressControl('tab', 'Polls');
+  await pressControl('tab', 'Polls (1)');
   await pressControl('radio', 'Sage, 0 votes');
   expect(await screen.findByRole('radio', { name: 'Sage, 1 vote' })).toBeChecked();
   await pressControl('tab', 'Cart');
@@ -166,4 +168,16 @@ test('a member who is removed loses the open circle at once', async () => {
 
   expect(await screen.findByText("This isn't available anymore.")).toBeOnTheScreen();
   expect(screen.queryByText('Members only')).toBeNull();
+});
+
+test('a reported message vanishes from the open chat', async () => {
+  await sendMessage(friend, circleId, 'Something unkind');
+  await openCircle();
+
+  await pressButton('Something unkind');
+  await pressButton('Report message');
+  await pressButton('Something else');
+  await pressButton('Done');
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });

@@ -89,11 +89,10 @@ test('two strangers become friends, share a circle and decide an ask made from i
   await fillField(maya, 'Your question', 'Navy or red?');
   await pressButton(maya, 'Post ask');
 
-  await pressButton(sam, /Navy or red\?/);
   await pressButton(sam, 'Love A');
   await maya.getByRole('group', { name: 'A: 1 vote, 100%' }).waitFor();
   await pressButton(maya, 'Decide');
   await pressButton(maya, 'A');
   await pressButton(maya, 'Confirm decision');
-  await waitForText(sam, 'Maya chose A');
+  await waitForText(sam, 'You voted A · Matched');
 });

@@ -204,7 +204,7 @@ describe('the cart', () => {
 
   test("a cart photo and the asks that show it go with its uploader's account", async () => {
     const ask = await askAboutItem(member, await addCartItem(world, author, circleId));
-    await world.query(`update users set status = 'deleted' where id = $1`, [author.id]);
+    await author.api.deleteAccount();
 
     expect(await listCart(member)).toEqual([]);
     expect((await member.api.listCircleAsks({ circleId })).items).toEqual([]);

@@ -72,6 +72,12 @@ describe('invitations', () => {
     });
   });
 
+  test('several joins leave the owner one notification', async () => {
+    await addMember(friend);
+    await addMember(await world.createUser({ displayName: 'Omar' }));
+    expect(await listNotifications(owner, 'circle_')).toMatchObject([{ body: 'Omar joined.' }]);
+  });
+
   test('only a friend can be invited', async () => {
     const stranger = await world.createUser();
     await expect(inviteUser(stranger)).rejects.toMatchObject({ code: 'invitee_not_friend' });
@@ -155,10 +161,7 @@ describe('ownership', () => {
 
   test.each([
     ['leaves', () => owner.api.leaveCircle({ circleId })],
-    [
-      'deletes their account',
-      () => world.query(`update users set status = 'deleted' where id = $1`, [owner.id]),
-    ],
+    ['deletes their account', () => owner.api.deleteAccount()],
   ])('when the owner %s, the longest-standing member takes over', async (_, removeOwner) => {
     await addMember(friend);
     await addMember(await world.createUser());

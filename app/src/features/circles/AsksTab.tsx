@@ -1,15 +1,26 @@
+import type { Ask } from '@pov/contract';
+import type { FlashListRef } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
+import { useRef } from 'react';
 import { useApiPages } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Button } from '../../ui/Button';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
+import { useCurrentUserId } from '../accounts/currentUser';
 import { AskRow } from '../asks/AskRow';
+import { useScrollToEditedAsk } from '../asks/useScrollToEditedAsk';
+import { FeedCard } from '../feed/FeedCard';
 import { TabLayout } from './TabLayout';
 
 export function AsksTab({ circleId }: { circleId: string }) {
   const { openScreen } = useNavigation();
   const query = useApiPages('listCircleAsks', { circleId });
+  const userId = useCurrentUserId();
+  const listRef = useRef<FlashListRef<Ask>>(null);
+  const scrollToEditedAsk = useScrollToEditedAsk(listRef);
+  const isVotable = (ask: Ask) => ask.state === 'live' && ask.ownerId !== userId;
+
   return (
     <TabLayout
       footer={
@@ -17,8 +28,16 @@ export function AsksTab({ circleId }: { circleId: string }) {
       }
     >
       <PagedList
+        ref={listRef}
         query={query}
-        renderItem={({ item }) => <AskRow listedAsk={item} />}
+        getItemType={(ask) => (isVotable(ask) ? ask.kind : 'row')}
+        renderItem={({ item }) =>
+          isVotable(item) ? (
+            <FeedCard listedAsk={item} onReasonFocus={scrollToEditedAsk} />
+          ) : (
+            <AskRow listedAsk={item} />
+          )
+        }
         empty={
           <EmptyState
             icon={Camera}

@@ -11,10 +11,10 @@ import { TopTabs } from '../../navigation/TopTabs';
 import { IconButton } from '../../ui/IconButton';
 import { QueryPlaceholder } from '../../ui/states';
 import { ChatTab } from '../chat/ChatTab';
-import { useChatSummary } from '../chat/useReadState';
 import { AsksTab } from './AsksTab';
 import { CartTab } from './cart/CartTab';
 import { PollsTab } from './polls/PollsTab';
+import { useWaitingCounts } from './useWaitingCounts';
 
 const tabComponents = { chat: ChatTab, polls: PollsTab, cart: CartTab, asks: AsksTab };
 type TabKey = keyof typeof tabComponents;
@@ -39,7 +39,7 @@ interface CircleScreenProps {
 function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
   const queryClient = useQueryClient();
   const [activeKey, setActiveKey] = useState(initialTab);
-  const unreadCount = useChatSummary(circleId)?.unreadCount ?? 0;
+  const waitingCounts = useWaitingCounts(circleId);
   const topic: Topic = `circle_${circleId}`;
 
   useTopic(topic);
@@ -47,6 +47,11 @@ function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
   useLiveEvents((event) => {
     if (event.type === 'subscribed' && event.topic === topic) refetchTabs(queryClient, circleId);
   });
+
+  function buildTab(key: TabKey, name: string, waitingCount = 0) {
+    const showsCount = key !== activeKey && waitingCount > 0;
+    return { key, title: showsCount ? `${name} (${waitingCount})` : name };
+  }
 
   function selectTab(key: TabKey): void {
     Keyboard.dismiss();
@@ -56,13 +61,10 @@ function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
   return (
     <TopTabs
       tabs={[
-        {
-          key: 'chat',
-          title: activeKey !== 'chat' && unreadCount > 0 ? `Chat · ${unreadCount}` : 'Chat',
-        },
-        { key: 'polls', title: 'Polls' },
-        { key: 'cart', title: 'Cart' },
-        { key: 'asks', title: 'Asks' },
+        buildTab('chat', 'Chat', waitingCounts.chat),
+        buildTab('polls', 'Polls', waitingCounts.polls),
+        buildTab('cart', 'Cart'),
+        buildTab('asks', 'Asks'),
       ]}
       activeKey={activeKey}
       onChange={selectTab}

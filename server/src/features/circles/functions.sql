@@ -174,6 +174,7 @@ begin
 
   perform add_own_membership(p_circle_id, 'member');
   if circle_owner_id = any (list_circle_recipients(p_circle_id, current_user_id())) then
+    delete from notifications where circle_id = p_circle_id and type = 'circle_join';
     perform notify_users(
       array[circle_owner_id], 'circle_join', current_user_id(), p_circle_id => p_circle_id);
   end if;

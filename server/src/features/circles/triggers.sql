@@ -58,14 +58,6 @@ begin
   perform lock_circle(circle_id) from unnest(circle_ids) circle_id;
   perform end_membership(circle_id, new.id) from unnest(circle_ids) circle_id;
   delete from poll_votes where user_id = new.id;
-
-  -- A cart photo goes with its uploader's account, and so does another member's ask that shows it.
-  update asks set state = 'removed', deleted_at = coalesce(deleted_at, now())
-  where id in (
-    select asks.id from photos join asks on photos.id in (photo_a_id, photo_b_id)
-    where photos.owner_id = new.id and photos.circle_id is not null and asks.owner_id <> new.id
-    order by asks.id
-    for no key update of asks);
   return null;
 end $$;
 

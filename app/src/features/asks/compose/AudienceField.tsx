@@ -43,12 +43,12 @@ function describeReach(
     return "You haven't added any friends yet, so nobody will see this until you do.";
   }
   if (audience === 'friends' && friendCount !== undefined) {
-    return `Your ${formatCount(friendCount, 'friend')} will see this once the photo is checked.`;
+    return `Your ${formatCount(friendCount, 'friend')} will see this.`;
   }
   if (audience !== 'circle' || !circle) return null;
   return circle.memberCount === 1
     ? `Nobody else has joined ${circle.name} yet.`
-    : `The ${formatCount(circle.memberCount - 1, 'other member')} of ${circle.name} will see this once the photo is checked.`;
+    : `The ${formatCount(circle.memberCount - 1, 'other member')} of ${circle.name} will see this.`;
 }
 
 interface AudienceFieldProps {

@@ -120,5 +120,5 @@ export function CartComparisonScreen({ circleId, itemIds }: RouteParams['cartCom
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  photo: { aspectRatio: 2 / 3 },
+  photo: { aspectRatio: 3 / 4 },
 });

@@ -102,7 +102,7 @@ export function CartTile({ item, badge, isSelecting, onToggle }: CartTileProps) 
 
 const styles = StyleSheet.create({
   tile: { padding: 6 },
-  photo: { aspectRatio: 6 / 7 },
+  photo: { aspectRatio: 3 / 4 },
   unscreened: { opacity: 0.45 },
   checkbox: { position: 'absolute', alignItems: 'center' },
   ring: {

@@ -1,12 +1,10 @@
 import { formatCount, type Poll } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { sum } from 'es-toolkit';
-import Clock from 'lucide-react-native/icons/clock';
 import { invalidateResource, useApiMutation } from '../../../api/queries';
 import { useServerTime } from '../../../api/useServerTime';
-import { formatDuration, formatTimeAgo } from '../../../ui/durations';
+import { formatDuration } from '../../../ui/durations';
 import { Card, Column } from '../../../ui/layout';
-import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
 import { PersonRow } from '../../accounts/PersonRow';
 import { PollMenuButton } from './PollMenuButton';
@@ -46,12 +44,10 @@ export function PollCard({ poll }: { poll: Poll }) {
 
   return (
     <Card gap="sm" role="article" aria-label={question}>
-      <PersonRow person={poll.author} detail={formatTimeAgo(nowMs - Date.parse(poll.createdAt))}>
-        {isClosed ? (
-          <Pill text="Closed" color="muted" />
-        ) : (
-          <Pill text={`${formatDuration(remainingMs)} left`} icon={Clock} />
-        )}
+      <PersonRow
+        person={poll.author}
+        detail={isClosed ? 'Closed' : `Closes in ${formatDuration(remainingMs)}`}
+      >
         <PollMenuButton poll={poll} isClosed={isClosed} />
       </PersonRow>
       <Text role="heading" variant="heading">
@@ -62,7 +58,7 @@ export function PollCard({ poll }: { poll: Poll }) {
       </Column>
       <Text variant="caption" color="muted">
         {formatCount(totalCount, 'vote')}
-        {!isClosed && ' · You can change yours until it closes'}
+        {!isClosed && ' · You can change yours'}
       </Text>
     </Card>
   );
