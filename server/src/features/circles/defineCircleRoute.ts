@@ -12,7 +12,7 @@ export function defineCircleRoute<Name extends CircleEndpointName>(
   handleRequest: Parameters<typeof defineRoute<Name>>[1],
 ): Route {
   return defineRoute(name, async (context) => {
-    const { circleId } = context.input as { circleId: string };
+    const { circleId } = context.input;
     await context.db.execute(sql`select require_circle_member(${circleId})`);
     return handleRequest(context);
   });
