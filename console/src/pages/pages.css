@@ -76,6 +76,7 @@ dd {
 
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 
 .centered > h2 {

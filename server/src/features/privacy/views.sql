@@ -91,8 +91,9 @@ create view exported_cart_items as
 select position as sort_key, id, circle_id, photo_id, note, created_at
 from cart_items where added_by = current_user_id();
 
+-- `data` is left out, since it can repeat another person's decision or verdict.
 create view exported_notifications as
-select position as sort_key, id, type, ask_id, circle_id, data, is_read, created_at
+select position as sort_key, id, type, ask_id, circle_id, is_read, created_at
 from notifications where user_id = current_user_id();
 
 -- Only the reports that the user filed. One about them would expose its reporter.
