@@ -86,21 +86,32 @@ async function respondToContent(world, user, author, circleId) {
   await user.api.answerProRequest({ requestId, verdict: 'a', note: text });
 }
 
-/** `user` invites one new person, gets a friend request from another, and reports and blocks a third. */
-async function meetOtherUsers(world, user, circleId) {
-  const [invitee, requester, reported] = await world.createUsers(3, { age: user.isTeen ? 15 : 30 });
+/** `user` invites one new person to the circle, and gets a friend request from another. */
+async function createOpenRequests(world, user, circleId) {
+  const [invitee, requester] = await world.createUsers(2, { age: 15 });
   await requester.api.addFriend({ username: user.username });
-  await reportTarget(user, 'user', reported.id, { note: user.marker });
   await world.insertFriendship(user, invitee);
   await user.api.inviteMember({ circleId, userId: invitee.id });
 }
 
-async function suspendAndRestore(world, user) {
-  const moderator = await world.createModerator();
-  for (const action of ['suspend', 'unsuspend']) {
-    const fields = { userId: user.id, action, reasonCode: 'spam', note: `About ${user.marker}` };
-    await moderator.api.changeSuspension({ id: randomUUID(), ...fields });
+/** `user` files a report that is dismissed, and is reported, suspended and restored. */
+async function createModerationHistory(world, user) {
+  const [reported, reporter] = await world.createUsers(2, { age: 15 });
+  const { api } = await world.createModerator();
+  const note = `About ${user.marker}`;
+
+  async function decideReport(receipt, action) {
+    const { caseId } = await api.findCase(receipt);
+    await api.decideCase({
+      caseId,
+      action,
+      reasonCode: 'spam',
+      note: action === 'suspend' ? note : undefined,
+    });
   }
+  await decideReport(await reportTarget(user, 'user', reported.id, { note }), 'dismiss');
+  await decideReport(await reportTarget(reporter, 'user', user.id, { note }), 'suspend');
+  await api.changeSuspension({ id: randomUUID(), userId: user.id, action: 'unsuspend', note });
 }
 
 /**
@@ -110,7 +121,7 @@ async function suspendAndRestore(world, user) {
 export async function createActiveFriends(world) {
   const user = await createMarkedUser(world, { age: 16 });
   const friend = await createMarkedUser(world, { age: 41 });
-  await suspendAndRestore(world, user);
+  await createModerationHistory(world, user);
   await user.api.addFriend({ username: friend.username });
   await friend.api.addFriend({ username: user.username });
   await user.api.updateMe({ timeZone: 'Europe/Paris' });
@@ -123,6 +134,6 @@ export async function createActiveFriends(world) {
   friend.content = await postContent(world, friend, circleId);
   await respondToContent(world, user, friend, circleId);
   await respondToContent(world, friend, user, circleId);
-  await meetOtherUsers(world, user, circleId);
+  await createOpenRequests(world, user, circleId);
   return { user, friend, circleId };
 }
