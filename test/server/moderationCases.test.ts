@@ -208,6 +208,14 @@ describe('retention', () => {
     await expect(readItem(caseId)).rejects.toMatchObject({ status: 404 });
   });
 
+  test.each([
+    ['childSafety', true],
+    ['spam', false],
+  ])('the log entry of an upheld %s case has hasEvidence %s', async (reasonCode, hasEvidence) => {
+    await decideCase((await openCase('user', { reasonCode })).caseId, 'uphold');
+    expect((await moderator.api.listModerationActions({})).items[0]).toMatchObject({ hasEvidence });
+  });
+
   test('a purge leaves an anonymous log entry and no case', async () => {
     const { caseId, author } = await openCase();
     await moderator.api.decideCase({

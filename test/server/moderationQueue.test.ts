@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { createPhoto } from '../support/photos';
 import { createReportTarget, sendReport } from '../support/reportTargets';
 import { setUpWorld } from '../support/setUpWorld';
 
@@ -82,6 +83,27 @@ test('a later urgent report makes its case urgent', async () => {
   await sendReport(target.viewer, target);
   await sendReport(member, target, { reasonCode: 'noConsent' });
   expect((await readQueue()).items).toMatchObject([{ isUrgent: true, reportCount: 2 }]);
+});
+
+test('a photo joins the queue only once the screen has left it undecided', async () => {
+  let finishScreening;
+  vi.spyOn(world.ports.photoScreen, 'screenPhoto').mockReturnValue(
+    new Promise((resolve) => (finishScreening = resolve)),
+  );
+  await owner.api.uploadPhoto(await createPhoto());
+  const countWhileScreening = (await readQueue()).photoCount;
+  finishScreening('unsure');
+  await world.waitForJobs();
+  expect([countWhileScreening, (await readQueue()).photoCount]).toEqual([0, 1]);
+});
+
+test('a photo that the screen never reaches joins the queue anyway', async () => {
+  await world.query(
+    `insert into photos (owner_id, state, width, height, created_at)
+     values ($1, 'pending', 3, 4, now() - interval '1 minute')`,
+    [owner.id],
+  );
+  expect(await readQueue()).toMatchObject({ photoCount: 1 });
 });
 
 test('the photo of a deleted ask leaves the queue', async () => {

@@ -143,6 +143,16 @@ describe('evidence', () => {
     expect(await getStatus(item.evidence[0].photoUrls[0])).toBe(200);
   });
 
+  test("of a profile has its asks' photos, except those of circle asks", async () => {
+    const target = await createReportTarget(world, 'user');
+    const photoAId = await world.uploadPhoto(target.author);
+    const { id: circleId } = await world.insertCircle(target.author);
+    await world.createAsk(target.author, { photoAId });
+    await world.createAsk(target.author, { audience: 'circle', circleId });
+    const { evidence } = await readCase(moderator, await sendReport(target.viewer, target));
+    expect(evidence[0].photoUrls).toEqual([expect.stringContaining(photoAId)]);
+  });
+
   test('shows a cart photo to a moderator who is not in the circle', async () => {
     const target = await createReportTarget(world, 'cartItem');
     const { evidence } = await readCase(moderator, await sendReport(target.viewer, target));

@@ -14,7 +14,11 @@ function describeReason({ action, reasonCode }: ModerationAction): string | null
   return action === 'unsuspend' ? null : 'Within the rules';
 }
 
-function LogTable({ actions }: { actions: ModerationAction[] }) {
+interface LogPageProps {
+  onOpenItem: (itemId: string) => void;
+}
+
+function LogTable({ actions, onOpenItem }: LogPageProps & { actions: ModerationAction[] }) {
   const [withdrawnPhotoId, setWithdrawnPhotoId] = useState<string | null>(null);
   if (actions.length === 0) {
     return (
@@ -46,6 +50,14 @@ function LogTable({ actions }: { actions: ModerationAction[] }) {
               <td>{action.moderatorName}</td>
               <td>
                 <strong>{describeAction(action)}</strong>
+                {action.hasEvidence && (
+                  <button
+                    className="link-button"
+                    onClick={() => action.itemId && onOpenItem(action.itemId)}
+                  >
+                    Evidence
+                  </button>
+                )}
                 {action.canWithdraw && (
                   <button
                     className="link-button"
@@ -71,7 +83,7 @@ function LogTable({ actions }: { actions: ModerationAction[] }) {
   );
 }
 
-export function LogPage() {
+export function LogPage({ onOpenItem }: LogPageProps) {
   const { api } = useConnection();
   // The cursors of the pages after the first, up to the one shown.
   const [cursors, setCursors] = useState<string[]>([]);
@@ -102,7 +114,11 @@ export function LogPage() {
           Older
         </ShortcutButton>
       </div>
-      {query.data ? <LogTable actions={query.data.items} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <LogTable actions={query.data.items} onOpenItem={onOpenItem} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </main>
   );
 }

@@ -3,6 +3,7 @@ import { LogOut } from 'lucide-react';
 import { useState } from 'react';
 import { describeError } from '../shared/api';
 import { ConnectionContext, createConnection } from './connection';
+import { EvidencePage } from './EvidencePage';
 import { LiveIndicator } from './LiveIndicator';
 import { LogPage } from './LogPage';
 import { QueuePage } from './queue/QueuePage';
@@ -12,7 +13,10 @@ import { Brand } from './ui/Brand';
 import { ShortcutButton } from './ui/shortcuts';
 import { ShowToastContext, Toast, type ToastMessage } from './ui/Toast';
 
-type View = { name: 'queue' | 'log' } | { name: 'search'; text: string };
+type View =
+  | { name: 'queue' | 'log' }
+  | { name: 'search'; text: string }
+  | { name: 'evidence'; itemId: string };
 
 interface ShellProps {
   token: string;
@@ -68,7 +72,10 @@ export function Shell({ token, onSessionEnded }: ShellProps) {
             </button>
           </header>
           {view.name === 'queue' && <QueuePage />}
-          {view.name === 'log' && <LogPage />}
+          {view.name === 'log' && (
+            <LogPage onOpenItem={(itemId) => setView({ name: 'evidence', itemId })} />
+          )}
+          {view.name === 'evidence' && <EvidencePage itemId={view.itemId} />}
           {view.name === 'search' && <SearchPage key={view.text} text={view.text} />}
           <Toast message={toast} />
         </div>

@@ -56,6 +56,8 @@ export const moderationActionSchema = object({
   note: stringField.nullable(),
   /** True for the caller's own approval of a photo that is still approved. */
   canWithdraw: booleanField,
+  /** True while the item's child-safety evidence is kept. */
+  hasEvidence: booleanField,
   createdAt: timestampField,
 });
 export type ModerationAction = InferType<typeof moderationActionSchema>;

@@ -5,13 +5,13 @@ import { getFullPhotoUrl } from './itemQuery';
 
 interface EvidencePhotosProps {
   photoUrls: string[];
-  /** A reported photo is blurred until the moderator asks to see it. */
-  isReported: boolean;
+  /** A reported or removed photo is blurred until the moderator asks to see it. */
+  startsBlurred: boolean;
   onLoad: () => void;
 }
 
-export function EvidencePhotos({ photoUrls, isReported, onLoad }: EvidencePhotosProps) {
-  const [isBlurred, setIsBlurred] = useState(isReported);
+export function EvidencePhotos({ photoUrls, startsBlurred, onLoad }: EvidencePhotosProps) {
+  const [isBlurred, setIsBlurred] = useState(startsBlurred);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -40,7 +40,7 @@ export function EvidencePhotos({ photoUrls, isReported, onLoad }: EvidencePhotos
           />
         </div>
       ))}
-      {isReported && (
+      {startsBlurred && (
         <ShortcutButton
           shortcut="v"
           className="button blur-toggle"

@@ -90,7 +90,7 @@ export function ItemView({ itemId, claimedBy, onDecide, decidedFooter }: ItemVie
           {photoUrls.length > 0 && (
             <EvidencePhotos
               photoUrls={photoUrls}
-              isReported={item.targetType !== 'photo'}
+              startsBlurred={item.targetType !== 'photo' || !item.isOpen}
               onLoad={() => setIsPhotoLoaded(true)}
             />
           )}

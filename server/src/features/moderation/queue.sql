@@ -21,6 +21,8 @@ create function list_waiting_items() returns table (
     photos.created_at
   from photos left join posted on posted.photo_id = photos.id, priorities
   where photos.state = 'pending'
+    -- The automatic screen goes first, unless it hangs or has a backlog.
+    and (is_referred or photos.created_at < now() - interval '30 seconds')
     and exists (select from users where users.id = owner_id and status <> 'deleted')
     -- Nobody waits for a photo whose asks were all deleted or removed.
     and (

@@ -22,6 +22,8 @@ select
     and moderator_id is not distinct from current_user_id()
     and (select state from photos where photos.id = item_id) is not distinct from 'approved'
     as can_withdraw,
+  exists (select from case_evidence where case_id = item_id)
+    or (action = 'remove' and can_moderate_photo(item_id, 'rejected')) as has_evidence,
   entry.created_at
 from moderation_actions entry left join users on users.id = user_id
 where is_moderator();
