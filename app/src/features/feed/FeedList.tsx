@@ -4,11 +4,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { memo, useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
 import { tabReselectionCountAtom, useIsFocused, useNavigation } from '../../navigation/navigation';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
+import { useScrollToEditedAsk } from '../asks/useScrollToEditedAsk';
 import { FeedCard } from './FeedCard';
 import { useFeed } from './useFeed';
 import { usePrefetchPhotos } from './usePrefetchPhotos';
@@ -20,7 +20,7 @@ export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
   const { openScreen } = useNavigation();
   const { query, refreshFeed } = useFeed(tab);
   const listRef = useRef<FlashListRef<Ask>>(null);
-  const editedAskRef = useRef<Ask>(null);
+  const rememberEditedAsk = useScrollToEditedAsk(listRef);
 
   function restartFeed(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -34,23 +34,6 @@ export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
     if (isFocused) restartFeed();
   });
   useEffect(() => store.sub(tabReselectionCountAtom, () => handleTabReselection()), [store]);
-
-  // The reason box is at the bottom of its card, which this brings above the keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (editedAskRef.current)
-        listRef.current?.scrollToItem({
-          item: editedAskRef.current,
-          viewPosition: 1,
-          animated: true,
-        });
-      editedAskRef.current = null;
-    });
-    return () => subscription.remove();
-  }, []);
-  const rememberEditedAsk = useCallback((ask: Ask) => {
-    editedAskRef.current = ask;
-  }, []);
 
   return (
     <PagedList

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
@@ -22,14 +22,14 @@ const sourceButtons = [
   { source: 'library', label: 'Library', icon: Images },
 ] as const;
 
-/** The share of the row that "Add photo B" takes. */
-const emptySlotFraction = 0.3;
+const emptySlotWidth = 104;
 
 /** Fits the row to its tallest photo, within what leaves the question on the screen. */
-function getRowAspectRatio(photos: EditablePhoto[]): number {
-  const slotFraction = photos.length === 1 ? 1 - emptySlotFraction : 0.5;
-  const photoAspectRatio = Math.min(...photos.map(({ width, height }) => width / height));
-  return clamp(photoAspectRatio / slotFraction, 1.1, 1.55);
+function getRowHeight(photos: EditablePhoto[], rowWidth: number): number {
+  const availableWidth = rowWidth - spacing.sm;
+  const photoWidth = photos.length === 1 ? availableWidth - emptySlotWidth : availableWidth / 2;
+  const photoHeights = photos.map(({ width, height }) => (photoWidth * height) / width);
+  return clamp(Math.max(0, ...photoHeights), 0.62 * rowWidth, 0.93 * rowWidth);
 }
 
 interface AddPhotoButtonProps {
@@ -65,6 +65,7 @@ interface DraftPhotosProps {
 /** Photo A and the optional photo B. */
 export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
   const styles = useStyles();
+  const rowWidth = useWindowDimensions().width - 2 * spacing.md;
   const openBlurEditor = useOpenBlurEditor();
   const picker = usePhotoPicker({
     showsOwnError: true,
@@ -80,7 +81,7 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
 
   return (
     <Column gap="xs">
-      <Row gap="sm" style={[styles.row, { aspectRatio: getRowAspectRatio(photos) }]}>
+      <Row gap="sm" style={[styles.row, { height: getRowHeight(photos, rowWidth) }]}>
         {photos.map((photo, index) => (
           <DraftPhoto
             key={photo.id}
@@ -124,14 +125,14 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { width: '100%', alignItems: 'stretch' },
+  row: { alignItems: 'stretch' },
   slot: {
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.muted,
     borderRadius: radii.photo,
   },
-  narrowSlot: { width: `${100 * emptySlotFraction}%` },
+  narrowSlot: { width: emptySlotWidth },
   addButton: { flex: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.xs },
   sourceButtons: { padding: spacing.md, paddingTop: 0 },
 }));
