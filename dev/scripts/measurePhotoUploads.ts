@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { basename } from 'node:path';
 import { median } from 'es-toolkit';
-import type { SkiaApi } from '../app/src/device/photos';
-import { preparePhoto } from '../app/src/features/photos/preparePhoto';
-import { renderUpload } from '../app/src/features/photos/renderUpload';
+import type { SkiaApi } from '../../app/src/device/photos';
+import { preparePhoto } from '../../app/src/features/photos/preparePhoto';
+import { renderUpload } from '../../app/src/features/photos/renderUpload';
 
 const require = createRequire(import.meta.url);
 const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit') as () => Promise<unknown>;

@@ -47,6 +47,6 @@ tagTable.writeUInt32BE(tag.length, 12);
 const profile = Buffer.concat([icc.subarray(0, headerLength), tagTable, tag]);
 profile.writeUInt32BE(profile.length, 0);
 await writeFile(
-  new URL('../app/src/features/photos/cmykProfile.json', import.meta.url),
+  new URL('../../app/src/features/photos/cmykProfile.json', import.meta.url),
   `${JSON.stringify({ base64: profile.toString('base64') }, null, 2)}\n`,
 );
