@@ -14,9 +14,10 @@ function createSocket() {
     close: vi.fn(),
     addEventListener: (type, listener) => emitter.on(type, listener),
     dropConnection: () => emitter.emit('close', {}),
+    receiveEvent: (event) => emitter.emit('message', { data: JSON.stringify(event) }),
     acceptConnection() {
       emitter.emit('open');
-      emitter.emit('message', { data: JSON.stringify({ type: 'ready' }) });
+      socket.receiveEvent({ type: 'ready' });
     },
   };
   sockets.push(socket);
@@ -76,4 +77,13 @@ test('a socket that does not answer a ping is replaced', () => {
   expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'ping' });
   expect(sockets[0].close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);
+});
+
+test('a client that receives events all the time still pings', () => {
+  sockets[0].acceptConnection();
+  for (let elapsedMs = 0; elapsedMs < heartbeatIntervalMs; elapsedMs += 1000) {
+    sockets[0].receiveEvent({ type: 'access.changed' });
+    vi.advanceTimersByTime(1000);
+  }
+  expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'ping' });
 });

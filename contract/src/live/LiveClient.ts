@@ -99,7 +99,9 @@ export class LiveClient {
   }
 
   private handleEvent(event: LiveEvent): void {
-    this.setTimer(() => this.sendHeartbeat(), heartbeatIntervalMs);
+    // The server drops a client that sends nothing, so other events must not delay the ping.
+    if (event.type === 'ready' || event.type === 'pong')
+      this.setTimer(() => this.sendHeartbeat(), heartbeatIntervalMs);
     if (event.type === 'ready') {
       this.isConnected = true;
       this.failureCount = 0;
