@@ -106,7 +106,7 @@ describe('pages', () => {
       const html = await (await fetchPath(path.replace(/:\w+/, 'example'))).text();
       const script = await fetchPath(html.match(/<script[^>]+src="([^"]+)"/)[1]);
       expect(script.headers.get('content-type')).toContain('javascript');
-      await script.body.cancel();
+      expect((await script.text()).length).toBeGreaterThan(0);
     },
   );
 
