@@ -26,7 +26,7 @@ export function ShortcutHelp() {
   return (
     <>
       <button
-        className="icon-button"
+        className="icon-button keyboard-hint"
         aria-label="Keyboard shortcuts"
         title="Keyboard shortcuts (?)"
         onClick={() => setIsOpen(true)}
