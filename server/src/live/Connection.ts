@@ -22,8 +22,12 @@ export class Connection {
     this.sendFrame(encodeFrame(event));
   }
 
+  sendTopicFrame(topic: Topic, frame: Buffer): void {
+    if (this.subscriptions.get(topic) === 'active') this.sendFrame(frame);
+  }
+
   /** A client that stopped reading is dropped. It catches up when it reconnects. */
-  sendFrame(frame: Buffer): void {
+  private sendFrame(frame: Buffer): void {
     if (this.socket.bufferedAmount > maxBufferedBytes) this.socket.terminate();
     else this.socket.send(frame, { binary: false });
   }

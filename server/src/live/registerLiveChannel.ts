@@ -1,8 +1,7 @@
-import websocket from '@fastify/websocket';
-import { limits, livePath } from '@pov/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/createDatabase';
 import type { Signer } from '../http/createSigner';
+import { attachWebSocketServer } from './attachWebSocketServer';
 import { Hub } from './Hub';
 import { closeCodes, serveSocket } from './serveSocket';
 import { SignalListener } from './signals';
@@ -21,14 +20,13 @@ export async function registerLiveChannel(
   options: LiveChannelOptions,
 ): Promise<void> {
   const { databaseUrl, database, signer, topicRules, reportError } = options;
-  await server.register(websocket, { options: { maxPayload: limits.socketFrameBytes } });
 
   // A missed signal may have ended someone's access. Clients reconnect, are checked and catch up.
   function closeAllSockets(): void {
     for (const socket of server.websocketServer.clients) socket.close(closeCodes.reconnect);
   }
 
-  const hub = new Hub(database.system, createTopicGuard(database.system, topicRules), (error) => {
+  const hub = new Hub(createTopicGuard(database.system, topicRules), (error) => {
     reportError(error);
     closeAllSockets();
   });
@@ -38,11 +36,15 @@ export async function registerLiveChannel(
     onConnectionLost: closeAllSockets,
     reportError,
   });
-  await listener.start();
-  server.addHook('preClose', () => listener.stop());
-
-  server.get(livePath, { websocket: true }, (socket) => {
+  attachWebSocketServer(server, (socket) => {
     if (listener.isListening) serveSocket(socket, hub, signer, reportError);
     else socket.close(closeCodes.reconnect);
+  });
+
+  await listener.start();
+  server.addHook('preClose', async () => {
+    server.websocketServer.close();
+    closeAllSockets();
+    await listener.stop();
   });
 }

@@ -55,8 +55,14 @@ export function serveSocket(
   const idleTimer = setInterval(() => {
     if (messageCount === 0) socket.terminate();
     else if (Date.now() > expiresAtMs) socket.close(closeCodes.reconnect);
+    // A client that keeps receiving events sends no heartbeat, but its WebSocket answers this.
+    else if (connection) socket.ping();
     messageCount = 0;
   }, idleTimeoutMs);
+
+  socket.on('pong', () => {
+    if (connection) messageCount += 1;
+  });
 
   socket.on('message', (data) => {
     messageCount += 1;

@@ -2,6 +2,8 @@
 create function lock_vote_rows(p_ask_ids uuid[], p_voter_ids uuid[]) returns void
 language plpgsql security definer set search_path from current as $$
 begin
+  -- A reload of the definitions locks this table first, and would deadlock with a batch that holds asks.
+  lock table sessions in access share mode;
   perform from asks where id = any (p_ask_ids) order by id for no key update;
   perform lock_balances(p_voter_ids);
 end $$;

@@ -1,5 +1,6 @@
 import { createApiError, type ErrorCode, type Tally, type Vote } from '@pov/contract';
 import sql from 'sql-template-tag';
+import { createBatchQueue } from '../../db/createBatchQueue';
 import type { Session } from '../../db/createDatabase';
 import type { Services } from '../../feature';
 import { createTallyAnnouncer } from './createTallyAnnouncer';
@@ -19,58 +20,32 @@ interface VoteOutcome {
   failure: string | null;
 }
 
-interface QueuedVote {
-  request: VoteRequest;
-  resolve: (result: CastVoteResult) => void;
-  reject: (error: unknown) => void;
-}
-
-/** Each vote is a subtransaction, and more than 64 of them slow every other session down. */
-const maxBatchSize = 60;
-const maxQueueLength = 5000;
+const queueOptions = {
+  // Each vote is a subtransaction, and more than 64 of them slow every other session down.
+  maxBatchSize: 60,
+  // The database works on one batch while this process answers the voters of the other.
+  concurrency: 2,
+  maxQueueLength: 5000,
+};
 
 /** Votes that arrive during a commit share the next one. A lone vote waits for nothing. */
 export function createVoteQueue(
   services: Services,
 ): (request: VoteRequest) => Promise<CastVoteResult> {
   const announceTally = createTallyAnnouncer(services);
-  const queue: QueuedVote[] = [];
-  let isDraining = false;
 
-  async function commitBatch(batch: QueuedVote[]): Promise<void> {
-    const requests = JSON.stringify(batch.map(({ request }) => request));
-    const outcomes = await services.database.system.queryRows<VoteOutcome>(
-      sql`select * from cast_vote_batch(${requests})`,
+  function commitVotes(requests: VoteRequest[]): Promise<VoteOutcome[]> {
+    return services.database.system.queryRows(
+      sql`select * from cast_vote_batch(${JSON.stringify(requests)})`,
     );
-
-    for (const [index, { request, resolve, reject }] of batch.entries()) {
-      const outcome = outcomes[index];
-      if (outcome?.result) {
-        resolve(outcome.result);
-        announceTally(request.askId);
-      } else if (outcome?.refusal) {
-        reject(createApiError(outcome.refusal));
-      } else {
-        reject(new Error(`cast_vote failed: ${outcome?.failure}`));
-      }
-    }
   }
+  const commitVote = createBatchQueue(commitVotes, queueOptions);
 
-  async function drainQueue(): Promise<void> {
-    isDraining = true;
-    while (queue.length > 0) {
-      const batch = queue.splice(0, maxBatchSize);
-      await commitBatch(batch).catch((error: unknown) =>
-        batch.forEach(({ reject }) => reject(error)),
-      );
-    }
-    isDraining = false;
-  }
-
-  return (request) =>
-    new Promise((resolve, reject) => {
-      if (queue.length >= maxQueueLength) throw createApiError('unavailable');
-      queue.push({ request, resolve, reject });
-      if (!isDraining) void drainQueue();
-    });
+  return async (request) => {
+    const { result, refusal, failure } = await commitVote(request);
+    if (refusal) throw createApiError(refusal);
+    if (!result) throw new Error(`cast_vote failed: ${failure}`);
+    announceTally(request.askId);
+    return result;
+  };
 }
