@@ -5,7 +5,7 @@ function getPageText(pathname: string): { title: string; detail: string } {
   switch (pathname) {
     case '/':
       return {
-        title: 'Not sure? Ask.',
+        title: 'Ask before you buy',
         detail: `Post a photo of an item or outfit, and get votes from friends or everyone. Free, with no ads, for ages ${limits.minimumAge} and over.`,
       };
     case linkPaths.signIn:

@@ -31,7 +31,7 @@ const retentionPeriods = [
   },
   {
     title: 'Something that was reported',
-    detail: `We keep a copy until a moderator decides, even if its author deletes it or their account. If it is removed for child safety, we keep it for up to ${limits.evidenceRetentionDays} days more.`,
+    detail: `We keep a copy, with the report and any messages around it, until a moderator decides, even if those involved delete it or their accounts. If it is removed for child safety, we keep it for up to ${limits.evidenceRetentionDays} days more.`,
   },
   {
     title: 'A suspended account that is deleted',

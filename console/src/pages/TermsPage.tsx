@@ -7,8 +7,8 @@ export function TermsPage() {
   return (
     <>
       <p className="lead">
-        When you create a {appName} account, you agree these terms with <OperatorName />. The main
-        one: talk about the item, never the person.
+        <OperatorName /> runs {appName}, and you agree to these terms when you create an account.
+        The main one: talk about the item, never the person.
       </p>
       <Section icon={UserRound} title="Who can join">
         <p>
