@@ -8,7 +8,6 @@ import {
   type SpendKind,
 } from '@pov/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Clock from 'lucide-react-native/icons/clock';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Rocket from 'lucide-react-native/icons/rocket';
 import { useApiQuery } from '../../api/queries';
@@ -25,15 +24,14 @@ function formatCost(kind: SpendKind): string {
   return formatCount(getSpendCost(kind), 'point');
 }
 
+function canExtend({ liveAt, endsAt }: Ask): boolean {
+  if (liveAt === null || endsAt === null) return false;
+  const totalMinutes = Math.round((Date.parse(endsAt) - Date.parse(liveAt)) / 60_000);
+  return totalMinutes + limits.extendMinutes <= durationMinutes['1mo'];
+}
+
 function ExtendTile({ ask }: { ask: Ask }) {
   const { spendPoints, isSpending } = useSpend();
-  if (ask.endsAt === null || ask.liveAt === null) return null;
-
-  const totalMinutes = (Date.parse(ask.endsAt) - Date.parse(ask.liveAt)) / 60_000;
-  if (Math.round(totalMinutes) + limits.extendMinutes > durationMinutes['1mo']) {
-    const title = formatCount(limits.askMaxDays, 'day');
-    return <StatusTile icon={Clock} title={title} detail="The longest" />;
-  }
   return (
     <SpendTile
       icon={ClockPlus}
@@ -74,7 +72,7 @@ export function SpendTiles({ ask }: { ask: Ask }) {
   const { data: flags = flagDefaults, isLoading } = useApiQuery('getFlags', undefined);
   if (ask.state !== 'live' && ask.state !== 'closed') return null;
 
-  const showsExtend = ask.state === 'live' && ask.endsAt !== null;
+  const showsExtend = ask.state === 'live' && canExtend(ask);
   const showsBoost = ask.state === 'live' && !isLoading && flags.boost_enabled;
   return (
     <Column gap="sm">

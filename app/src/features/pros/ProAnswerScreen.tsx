@@ -33,7 +33,11 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
   function sendAnswer({ id }: ProRequest): void {
     const { verdict, note } = draft;
     updateDraft({ isSubmitted: true });
-    if (verdict === null || getNoteError(note) !== null) return;
+    if (verdict === null || getNoteError(note) !== null) {
+      // On a small phone, the fields and their errors may be scrolled out of view.
+      showToast('Check your verdict and note.');
+      return;
+    }
     answering.mutate({ requestId: id, verdict, note }, { onSuccess: goBack });
   }
 
@@ -86,7 +90,7 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
           <ScrollBody>
             <ProRequestCard request={request}>
               <Text variant="heading">{ask.question}</Text>
-              <AskPhotos ask={ask} height={240} />
+              <AskPhotos ask={ask} height={ask.kind === 'single' ? 240 : undefined} />
             </ProRequestCard>
             <AnswerFields ask={ask} />
           </ScrollBody>
