@@ -4,8 +4,10 @@ import { createDatabase } from './db/createDatabase';
 import { migrateDatabase } from './db/migrateDatabase';
 import type { Services } from './feature';
 import { features } from './features';
+import { guardPorts, PortUnavailableError } from './guardPorts';
 import { createHttpServer } from './http/createHttpServer';
 import { createSigner } from './http/createSigner';
+import { createUploadBudget } from './http/createUploadBudget';
 import { redactError } from './http/redactError';
 import { registerErrorHandlers } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
@@ -23,15 +25,14 @@ export interface ServerOptions {
 }
 
 /** Migrates the database and starts the jobs. The caller adds its pages, then calls `listen`. */
-export async function createServer({
-  databaseUrl,
-  settings,
-  ports,
-}: ServerOptions): Promise<Server> {
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { databaseUrl, settings } = options;
   await migrateDatabase(databaseUrl);
   const server = await createHttpServer(settings);
+  const ports = guardPorts(options.ports, settings.capacity, server.log);
 
-  function reportError(error: unknown): void {
+  function reportError(thrown: unknown): void {
+    const error = thrown instanceof PortUnavailableError ? thrown.cause : thrown;
     server.log.error({ err: error }, 'unexpected error');
     ports.monitor.captureError(redactError(error), 'server');
   }
@@ -41,7 +42,7 @@ export async function createServer({
     { size: settings.databasePoolSize, queryTimeoutMs: settings.databaseQueryTimeoutMs },
     reportError,
   );
-  const database = createDatabase(pool);
+  const database = createDatabase(pool, settings.capacity.waitingQueryCount);
   const signer = createSigner(settings.secret);
   const services: Services = { database, settings, ports, signer, logger: server.log, reportError };
 
@@ -49,7 +50,8 @@ export async function createServer({
   for (const feature of features) await feature.extendServer?.(server, services);
 
   const routes = features.flatMap((feature) => feature.createRoutes?.(services) ?? []);
-  await registerRoutes(server, routes, { database, signer });
+  const reserveUpload = createUploadBudget(settings.capacity);
+  await registerRoutes(server, routes, { database, signer, reserveUpload });
 
   const topicRules = Object.fromEntries(
     features.flatMap((feature) => Object.entries(feature.topicRules ?? {})),
@@ -57,10 +59,10 @@ export async function createServer({
   await registerLiveChannel(server, { databaseUrl, database, signer, topicRules, reportError });
 
   const jobs = features.flatMap((feature) => feature.createJobs?.(services) ?? []);
-  const jobRunner = await startJobs(pool, jobs, reportError);
+  const stopJobs = await startJobs(jobs, { databaseUrl, db: database.system, reportError });
 
   server.addHook('onClose', async () => {
-    await jobRunner.stop();
+    await stopJobs();
     await pool.end();
   });
   return server;

@@ -6,6 +6,20 @@ export interface SignInLimits {
   totalPerDay: number;
 }
 
+/** What one process takes on at a time. Beyond these it refuses at once. */
+export interface Capacity {
+  queuedVoteCount: number;
+  /** Queries that wait for a connection of the pool. */
+  waitingQueryCount: number;
+  socketCount: number;
+  /** The combined size of the photo uploads in flight. */
+  uploadBytes: number;
+  uploadBytesPerUser: number;
+  callCountPerPort: number;
+  /** Applies where an adapter's own timeout is longer or does not fire. */
+  portTimeoutMs: number;
+}
+
 export interface Settings {
   /** Signs session tokens and photo addresses, and keys stored hashes. */
   secret: string;
@@ -20,6 +34,7 @@ export interface Settings {
   trustedProxies: string[];
   databasePoolSize: number;
   databaseQueryTimeoutMs: number;
+  capacity: Capacity;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
 }
 
@@ -33,5 +48,14 @@ export const defaultSettings = {
   trustedProxies: [],
   databasePoolSize: 10,
   databaseQueryTimeoutMs: 60_000,
+  capacity: {
+    queuedVoteCount: 5000,
+    waitingQueryCount: 500,
+    socketCount: 10_000,
+    uploadBytes: 128 * 1024 * 1024,
+    uploadBytesPerUser: 32 * 1024 * 1024,
+    callCountPerPort: 1000,
+    portTimeoutMs: 60_000,
+  },
   logLevel: 'info',
 } satisfies Partial<Settings>;

@@ -1,4 +1,4 @@
-import type { Settings } from '@pov/server';
+import { defaultSettings, type Settings } from '@pov/server';
 import type { ServiceAccount } from '../adapters/createAccessTokenCache';
 import type { FcmOptions } from '../adapters/createFcmPushSender';
 import type { PostHogOptions } from '../adapters/createPostHogMonitor';
@@ -39,6 +39,7 @@ function readServerSettings(env: Environment): Settings {
     trustedProxies: splitList(env.TRUSTED_PROXIES),
     databasePoolSize: env.DATABASE_POOL_SIZE,
     databaseQueryTimeoutMs: env.DATABASE_QUERY_TIMEOUT_MS,
+    capacity: defaultSettings.capacity,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -10,6 +10,9 @@ const connectTimeoutMs = 5000;
 const keepAliveDelayMs = 10_000;
 /** Compiling a plan takes longer than any query here takes to run. */
 const sessionOptions = `-c search_path=${schemaName},pg_temp -c timezone=UTC -c jit=off`;
+/** Lets PostgreSQL release the locks of a host that vanished, within a minute. */
+const keepAliveOptions =
+  '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3 -c tcp_user_timeout=60000';
 
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -26,7 +29,7 @@ export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
     ...config,
     // As in psql. pg itself reads only `USER`, which services and containers leave unset.
     user: config.user || process.env.PGUSER || userInfo().username,
-    options: `${config.options ?? ''} ${sessionOptions}`,
+    options: `${config.options ?? ''} ${sessionOptions} ${keepAliveOptions}`,
     connectionTimeoutMillis: connectTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: keepAliveDelayMs,

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { createApiError, type Access, type ErrorCode, type ErrorDetails } from '@pov/contract';
-import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import { camelCase, mapKeys, memoize, retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { isDeadlockError } from './isDeadlockError';
 import { isUnavailableError } from './isUnavailableError';
 
 export interface Session {
@@ -24,7 +25,12 @@ export interface Queries {
 export interface Database {
   /** Runs as the owner, outside row-level security. For jobs and plumbing, never for a route. */
   system: Queries;
-  /** Runs `callback` in one transaction under the request role, after checking the session. */
+  /** Throws `unavailable` while too many queries wait for a connection. */
+  assertCapacity(): void;
+  /**
+   * Runs `callback` in one transaction under the request role, after checking the session.
+   * After a deadlock it runs again, so it must have no effect outside the database.
+   */
   runRequest<Result>(
     session: Session | null,
     access: Access,
@@ -39,6 +45,7 @@ export class DatabaseUnavailableError extends Error {
 
 /** The SQLSTATE of `raise_refusal`. */
 const refusalState = 'RF001';
+const deadlockRetryCount = 5;
 
 const toFieldName = memoize(camelCase);
 /** A named statement is parsed and planned once per connection. */
@@ -56,11 +63,12 @@ function translateError(error: unknown): never {
   throw error;
 }
 
-function createQueries(client: pg.Pool | pg.PoolClient): Queries {
+type SendQuery = (config: pg.QueryConfig) => Promise<pg.QueryResult<Record<string, unknown>>>;
+
+function createQueries(sendQuery: SendQuery): Queries {
   async function queryRows<Row>({ text, values }: Sql): Promise<Row[]> {
-    const { rows } = await client
-      .query<Record<string, unknown>>({ name: toStatementName(text), text, values })
-      .catch(translateError);
+    const name = toStatementName(text);
+    const { rows } = await sendQuery({ name, text, values }).catch(translateError);
     return rows.map((row) => mapKeys(row, (_, column) => toFieldName(column)) as Row);
   }
 
@@ -87,25 +95,45 @@ function buildBeginStatement(session: Session | null, access: Access): string {
   return `${begin}; select authenticate_request(${literals.join(', ')})`;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+/** PostgreSQL has rolled back the victim of a deadlock, so repeating `runTransaction` is safe. */
+function retryOnDeadlock<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
+  return retry(runTransaction, { retries: deadlockRetryCount, shouldRetry: isDeadlockError });
+}
+
+async function runInTransaction<Result>(
+  pool: pg.Pool,
+  beginStatement: string,
+  callback: (db: Queries) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(translateError);
+  let isBroken = false;
+  try {
+    await client.query(beginStatement).catch(translateError);
+    const result = await callback(createQueries((config) => client.query(config)));
+    await client.query('commit').catch(translateError);
+    return result;
+  } catch (error) {
+    // A rollback would queue behind a query that timed out. Closing the connection rolls back too.
+    isBroken = error instanceof DatabaseUnavailableError;
+    if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}
+
+export function createDatabase(pool: pg.Pool, maxWaitingCount = Infinity): Database {
+  function assertCapacity(): void {
+    if (pool.waitingCount >= maxWaitingCount) throw createApiError('unavailable');
+  }
+
   return {
-    system: createQueries(pool),
+    system: createQueries((config) => retryOnDeadlock(() => pool.query(config))),
+    assertCapacity,
     async runRequest(session, access, callback) {
-      const client = await pool.connect().catch(translateError);
-      let isBroken = false;
-      try {
-        await client.query(buildBeginStatement(session, access)).catch(translateError);
-        const result = await callback(createQueries(client));
-        await client.query('commit').catch(translateError);
-        return result;
-      } catch (error) {
-        // A rollback would queue behind a query that timed out. Closing the connection rolls back too.
-        isBroken = error instanceof DatabaseUnavailableError;
-        if (!isBroken) await client.query('rollback').catch(() => (isBroken = true));
-        throw error;
-      } finally {
-        client.release(isBroken);
-      }
+      assertCapacity();
+      const beginStatement = buildBeginStatement(session, access);
+      return retryOnDeadlock(() => runInTransaction(pool, beginStatement, callback));
     },
   };
 }

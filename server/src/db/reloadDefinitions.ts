@@ -2,17 +2,17 @@ import { hash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { retry, sortBy } from 'es-toolkit';
-import pg from 'pg';
+import type pg from 'pg';
 import { limits } from '@pov/contract';
 import { serverDirectory } from '../paths';
 import { schemaName } from './connection';
+import { isDeadlockError } from './isDeadlockError';
 
 interface SqlFile {
   path: string;
   text: string;
 }
 
-const deadlockState = '40P01';
 const deadlockRetryCount = 10;
 
 /** Any other file holds functions and triggers, and loads in phase 1. */
@@ -61,11 +61,6 @@ async function loadFiles(client: pg.ClientBase, files: SqlFile[], checksum: stri
   await client.query(`comment on schema ${schemaName} is '${checksum}'; commit`);
 }
 
-function isCausedByDeadlock(error: unknown): boolean {
-  const cause = error instanceof Error && error.cause;
-  return cause instanceof pg.DatabaseError && cause.code === deadlockState;
-}
-
 /** Replaces all functions, triggers, views, policies and grants in one transaction. */
 export async function reloadDefinitions(client: pg.ClientBase): Promise<void> {
   const files = await readDefinitions();
@@ -74,6 +69,6 @@ export async function reloadDefinitions(client: pg.ClientBase): Promise<void> {
   if (await isLoaded(client, checksum)) return;
   await retry(() => loadFiles(client, files, checksum), {
     retries: deadlockRetryCount,
-    shouldRetry: isCausedByDeadlock,
+    shouldRetry: isDeadlockError,
   });
 }

@@ -2,6 +2,7 @@ import { ApiError, createApiError } from '@pov/contract';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 import { DatabaseUnavailableError } from '../db/createDatabase';
+import { PortUnavailableError } from '../guardPorts';
 
 /** Null for an error that is not the caller's fault. */
 function toRefusal(error: FastifyError, request: FastifyRequest): ApiError | null {
@@ -37,8 +38,9 @@ export function registerErrorHandlers(
     if (!refusal) reportError(error);
     // Closing while the client still sends would reset the socket before it reads the refusal.
     reply.removeHeader('connection');
-    const failureCode =
-      error instanceof DatabaseUnavailableError ? 'unavailable' : 'internal_error';
+    const isOutage =
+      error instanceof DatabaseUnavailableError || error instanceof PortUnavailableError;
+    const failureCode = isOutage ? 'unavailable' : 'internal_error';
     return sendError(reply, refusal ?? createApiError(failureCode));
   });
 }

@@ -10,6 +10,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import sql from 'sql-template-tag';
 import type { Database, Queries, Session } from '../db/createDatabase';
 import { readBearerSession, type Signer } from './createSigner';
+import type { ReserveUpload } from './createUploadBudget';
 import type { Route } from './defineRoute';
 import { normalizeClientAddress } from './normalizeClientAddress';
 import { parseInput } from './parseInput';
@@ -26,17 +27,19 @@ declare module 'fastify' {
 interface RouteDependencies {
   database: Database;
   signer: Signer;
+  reserveUpload: ReserveUpload;
 }
 
 function registerRoute(
   scope: FastifyInstance,
   route: Route,
-  { database, signer }: RouteDependencies,
+  { database, signer, reserveUpload }: RouteDependencies,
 ): void {
   const endpoint: Endpoint = endpoints[route.name];
 
   // Commits by itself, so that a refused request still counts.
   async function consumeRateLimit(request: FastifyRequest, limit: RateLimit): Promise<void> {
+    database.assertCapacity();
     const key = signer.computeKey(
       route.name,
       request.session?.userId ?? normalizeClientAddress(request.ip),
@@ -57,6 +60,7 @@ function registerRoute(
       if (endpoint.access !== 'public') {
         request.session = readBearerSession(signer, request.headers.authorization);
       }
+      if (endpoint.input === 'image') reserveUpload(request, reply);
       if (endpoint.rateLimit) await consumeRateLimit(request, endpoint.rateLimit);
     },
     async handler(request, reply) {

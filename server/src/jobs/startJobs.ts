@@ -1,40 +1,42 @@
-import { noop } from 'es-toolkit';
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
-import type pg from 'pg';
+import { groupBy } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { createPool } from '../db/connection';
+import type { Queries } from '../db/createDatabase';
+import { concurrencyByGroup, type Job, type JobGroup } from './Job';
+import { JobRunner } from './JobRunner';
+import { startPeriodicTask } from './startPeriodicTask';
 
-/** SQL queues a job with `graphile_worker.add_job(name, payload)`. One that throws is retried. */
-export interface Job {
-  name: string;
-  /** A cron pattern in UTC. A scheduled job also runs at each start, to catch up after downtime. */
-  schedule?: string;
-  /** Must be safe to run twice. */
-  run(payload: unknown): Promise<unknown>;
+export type { Job };
+
+interface JobOptions {
+  databaseUrl: string;
+  db: Queries;
+  reportError: (error: unknown) => void;
 }
 
-const concurrency = 4;
+/** One connection listens for new jobs, and the other fetches them and records their results. */
+const queuePoolOptions = { size: 2, queryTimeoutMs: 30_000 };
+const unlockIntervalMs = 2000;
 
+/** Returns the function that stops the runners, after the jobs in flight have finished. */
 export async function startJobs(
-  pool: pg.Pool,
-  jobs: Job[],
-  reportError: (error: unknown) => void,
-): Promise<Runner> {
-  const cronItems = jobs.flatMap(({ name, schedule }) =>
-    schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
-  );
-  const runner = await run({
-    pgPool: pool,
-    concurrency,
-    pollInterval: 1000,
-    noHandleSignals: true,
-    logger: new Logger(() => noop),
-    parsedCronItems: parseCronItems(cronItems),
-    taskList: Object.fromEntries(
-      jobs.map((job) => [job.name, async (payload: unknown) => void (await job.run(payload))]),
-    ),
+  allJobs: Job[],
+  { databaseUrl, db, reportError }: JobOptions,
+): Promise<() => Promise<void>> {
+  const createQueuePool = () => createPool(databaseUrl, queuePoolOptions, reportError);
+  const jobsByGroup = groupBy(allJobs, (job) => job.group ?? 'database');
+  const runners = Object.entries(jobsByGroup).map(([group, jobs]) => {
+    const concurrency = concurrencyByGroup[group as JobGroup];
+    return new JobRunner({ jobs, concurrency, createQueuePool, reportError });
   });
-  runner.events.on('job:error', ({ error }) => reportError(error));
-  runner.promise.catch(reportError);
+  await Promise.all(runners.map((runner) => runner.start()));
 
-  for (const { task } of cronItems) await runner.addJob(task, {}, { jobKey: task });
-  return runner;
+  const stopUnlocking = startPeriodicTask(
+    () => db.execute(sql`select unlock_abandoned_jobs()`),
+    unlockIntervalMs,
+    reportError,
+  );
+  return async () => {
+    await Promise.all([stopUnlocking(), ...runners.map((runner) => runner.stop())]);
+  };
 }

@@ -1,6 +1,6 @@
 import type { AppErrorReport } from '@pov/contract';
 import type { Services } from '../../feature';
-import { defineManualRoute, defineRoute, type Route } from '../../http/defineRoute';
+import { defineManualRoute, type Route } from '../../http/defineRoute';
 
 function buildAppError({ name, origin, platform, frames }: AppErrorReport): Error {
   const message = `${origin} error on ${platform}`;
@@ -12,9 +12,11 @@ export function createMonitoringRoutes({ ports: { monitor }, logger }: Services)
   return [
     defineManualRoute('getLiveness', () => ({ status: 'ok' as const })),
 
-    defineRoute('getFlags', async ({ session }) => ({
-      boost_enabled: await monitor.isFlagEnabled('boost_enabled', session.userId),
-    })),
+    defineManualRoute('getFlags', async ({ session, runTransaction }) => {
+      // Checks the session, and holds no connection while the monitor answers.
+      await runTransaction(() => Promise.resolve());
+      return { boost_enabled: await monitor.isFlagEnabled('boost_enabled', session.userId) };
+    }),
 
     defineManualRoute('reportAppError', ({ input }) => {
       const error = buildAppError(input);
