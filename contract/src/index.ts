@@ -26,4 +26,5 @@ export * from './live/resources';
 export * from './registry';
 export * from './text/contacts';
 export * from './text/foldText';
+export * from './text/normalizeDigits';
 export * from './text/plurals';

@@ -44,6 +44,7 @@ create table sign_in_codes (
   contact_key text primary key,
   code_key text not null,
   request_id uuid not null,
+  is_sent boolean not null default false,
   failure_count integer not null default 0,
   -- Both are set once the code is spent.
   verification_id uuid,

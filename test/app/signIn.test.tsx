@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { suggestUsername } from '../../app/src/features/accounts/suggestUsername';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import {
   enterBirthDate,
@@ -54,6 +55,41 @@ test('an impossible birth date is named as the problem', async () => {
   await launchApp({ user: await world.signIn() });
   await enterBirthDate('2001-02-30');
   expect(await screen.findByText(/That date doesn't exist/)).toBeOnTheScreen();
+});
+
+test('a future birth date is refused on its own step', async () => {
+  await launchApp({ user: await world.signIn() });
+  await enterBirthDate('2995-07-04');
+  expect(await screen.findByText(/That can't be your birth date/)).toBeOnTheScreen();
+});
+
+test('a birth date can be typed on an Arabic keypad', async () => {
+  await launchApp({ user: await world.signIn() });
+  await enterBirthDate('١٩٩٥-٧-٤');
+  expect(await screen.findByText('4 July 1995')).toBeOnTheScreen();
+});
+
+test("sign-up succeeds although the server does not know the phone's time zone", async () => {
+  const device = { ...createFakeDevice(), getTimeZone: () => 'Europe/Atlantis' };
+  await launchApp({ user: await world.signIn(), device });
+  await fillSignUpForm('1995-07-04', 'Ines');
+  await pressButton('Create account');
+  expect(await findEmptyFeed()).toBeOnTheScreen();
+});
+
+test('a suggested username is never one that sign-up would refuse', () => {
+  expect(suggestUsername('Por N', 123)).toBe('shopper_123');
+});
+
+test('a suggested username that is taken is replaced by another', async () => {
+  await world.query(
+    `update users set username = 'omar_' || 99 + array_position($1::uuid[], id) where id = any ($1)`,
+    [await world.insertUsers(900)],
+  );
+  await launchApp({ user: await world.signIn() });
+  await fillSignUpForm('1995-07-04', 'Omar');
+  await pressButton('Create account');
+  expect(await screen.findByDisplayValue(/^omar_\d{6}$/)).toBeOnTheScreen();
 });
 
 test('a taken username is refused, and the form keeps its values', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { defaultSettings } from '@pov/server';
 import { expect, test, vi } from 'vitest';
 import { createCheckedClient } from '../support/createCheckedClient';
@@ -63,6 +64,12 @@ test('the mail has a link whose credentials are in the fragment, which is never 
   const link = new URL(world.listMessages(contact)[0].text.match(/https:\S+/)[0]);
   expect(link.pathname + link.search).toBe('/sign-in');
   expect(Object.fromEntries(new URLSearchParams(link.hash.slice(1)))).toEqual({ contact, code });
+});
+
+test('a code can be typed on a Persian keypad', async () => {
+  const { contact, code } = await requestCode();
+  const typedCode = code.replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]);
+  await expect(api.verifySignInCode({ contact, code: typedCode })).resolves.toHaveProperty('token');
 });
 
 test('a code works once', async () => {
@@ -134,12 +141,42 @@ test('a failing sender gives "Can\'t sign in right now"', async () => {
   });
 });
 
+test('a repeat that arrives while the first send is failing fails too', async () => {
+  const request = { id: randomUUID(), contact: `${randomUUID()}@example.com` };
+  vi.spyOn(world.ports.messageSender, 'sendEmail').mockImplementation(async () => {
+    await setTimeout(100);
+    throw new Error('SMTP timed out');
+  });
+
+  const results = await Promise.allSettled(
+    [request, request].map((input) => api.requestSignInCode(input)),
+  );
+
+  const failure = { status: 'rejected', reason: { code: 'sign_in_unavailable' } };
+  expect(results).toMatchObject([failure, failure]);
+});
+
 test('signing out revokes that session alone', async () => {
   const user = await world.createUser();
   const otherSession = await world.signIn(user.contact);
   await user.api.signOut();
   await expect(user.api.getMe()).rejects.toMatchObject({ status: 401 });
   await expect(otherSession.api.getMe()).resolves.toMatchObject({ id: user.id });
+});
+
+test('a session that is used on its last day lasts another 90 days', async () => {
+  const user = await world.createUser();
+  const ageSession = () =>
+    world.query(
+      `update sessions set expires_at = expires_at - interval '89 days' where account_id = $1`,
+      [user.id],
+    );
+
+  await ageSession();
+  await user.api.getMe();
+  await ageSession();
+
+  await expect(user.api.getMe()).resolves.toMatchObject({ id: user.id });
 });
 
 test('an expired session is refused', async () => {

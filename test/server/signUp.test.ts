@@ -66,6 +66,10 @@ test.each([
   });
 });
 
+test('a username may hold a dash, as a double name does', async () => {
+  expect((await world.createUser({ username: 'Anne-Marie' })).username).toBe('anne-marie');
+});
+
 test('a username is unique whatever its case', async () => {
   await world.createUser({ username: 'maya' });
   await expect(world.createUser({ username: 'MAYA' })).rejects.toMatchObject({

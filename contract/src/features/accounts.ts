@@ -12,6 +12,7 @@ import {
 } from '../core/fields';
 import { containsAbuse } from '../kindness';
 import { limits } from '../limits';
+import { normalizeDigits } from '../text/normalizeDigits';
 
 function isCalendarDate(text: string): boolean {
   const date = new Date(`${text}T00:00:00Z`);
@@ -42,19 +43,19 @@ export const usernameField = string()
   .required('Enter a username.')
   .matches(
     new RegExp(
-      `^[a-z0-9][a-z0-9_.]{${limits.usernameMinLength - 1},${limits.usernameLength - 1}}$`,
+      `^[a-z0-9][a-z0-9_.-]{${limits.usernameMinLength - 1},${limits.usernameLength - 1}}$`,
     ),
-    `A username has ${limits.usernameMinLength} to ${limits.usernameLength} letters, digits, dots or underscores, and starts with a letter or digit.`,
+    `A username has ${limits.usernameMinLength} to ${limits.usernameLength} letters, digits, dots, dashes or underscores, and starts with a letter or digit.`,
   );
 
-const newUsernameField = usernameField.test(
+export const newUsernameField = usernameField.test(
   'abuse',
   "Your username has words that aren't allowed here.",
   (username) => !containsAbuse(username.slice(0, limits.usernameLength)),
 );
 
 /** The server checks the name against PostgreSQL's IANA list, which it computes with. */
-const timeZoneField = string()
+export const timeZoneField = string()
   .matches(/^[\w+\-/]{1,64}$/, 'timeZone is not an IANA name.')
   .required();
 const cityIdField = integerField.required('Choose your city.');
@@ -71,7 +72,7 @@ const contactFields = {
 
 export const signInCodeField = string()
   .transform((value: unknown) =>
-    typeof value === 'string' ? value.normalize('NFKC').replace(/[\s-]/g, '') : value,
+    typeof value === 'string' ? normalizeDigits(value).replace(/[\s\p{Cf}-]/gu, '') : value,
   )
   .required('Enter the code.')
   .matches(

@@ -1,5 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { string } from 'yup';
+import { normalizeDigits } from './normalizeDigits';
 
 export interface PhoneContact {
   kind: 'phone';
@@ -20,15 +21,6 @@ function stripFormatting(text: string): string {
     .trim();
 }
 
-/** libphonenumber-js reads Arabic and Persian digits, but not those of South and Southeast Asia. */
-function convertDigits(text: string): string {
-  return text.replace(/(?=\p{Nd})[\u0966-\u17E9]/gu, (digit) => {
-    const codePoint = digit.charCodeAt(0);
-    // Zero's code point ends in hexadecimal 6 up to Sinhala, and in 0 from Thai on.
-    return String((codePoint % 16) - (codePoint < 0x0e00 ? 6 : 0));
-  });
-}
-
 /** Applied in order, to a number that is not valid as it was saved. */
 const numberCorrections: [RegExp, string][] = [
   // Codes that withhold or show the caller's number.
@@ -42,7 +34,7 @@ const numberCorrections: [RegExp, string][] = [
 /** Reads a number as people save it. A national number is read in `defaultCountry`. */
 export function parsePhoneContact(text: string, defaultCountry?: string): PhoneContact | null {
   const country = defaultCountry && isSupportedCountry(defaultCountry) ? defaultCountry : undefined;
-  const savedText = convertDigits(stripFormatting(text));
+  const savedText = normalizeDigits(stripFormatting(text));
   const correctedText = numberCorrections.reduce(
     (value, [pattern, replacement]) => value.replace(pattern, replacement),
     savedText,

@@ -1,5 +1,7 @@
-import { birthDateField } from '@pov/contract';
+import { birthDateField, errors, limits, normalizeDigits } from '@pov/contract';
+import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
+import { useServerConnection } from '../../api/ApiContext';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { useShowConfirmation } from '../../ui/dialogs';
@@ -8,6 +10,7 @@ import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { computeAge } from './computeAge';
 import { useSignOut } from './useSignOut';
 
 const dateFields = [
@@ -23,21 +26,31 @@ const longDateFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
+/** Outlives this step, so that coming back from the next one loses nothing. */
+const datePartsAtom = atom({ day: '', month: '', year: '' });
+
+function getRangeError(birthDate: string, nowMs: number): string | null {
+  const age = computeAge(birthDate, nowMs);
+  return age < 0 || age > limits.maximumAge ? errors.invalid_birth_date.message : null;
+}
+
 /** Says nothing of an age limit, so that it suggests no answer. */
 export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) => void }) {
   const showConfirmation = useShowConfirmation();
   const confirmSignOut = useSignOut();
-  const [parts, setParts] = useState({ day: '', month: '', year: '' });
+  const { getServerTime } = useServerConnection();
+  const [parts, setParts] = useAtom(datePartsAtom);
   const [error, setError] = useState<string | null>(null);
 
   function submitDate(): void {
     const typedParts = [parts.year, parts.month, parts.day].map((part) =>
-      part.normalize('NFKC').trim(),
+      normalizeDigits(part).trim(),
     );
     const birthDate = typedParts.map((part) => part.padStart(2, '0')).join('-');
     const isComplete = typedParts.every(Boolean) && typedParts[0]?.length === 4;
     const message = isComplete
-      ? getValidationMessage(birthDateField, birthDate)
+      ? (getValidationMessage(birthDateField, birthDate) ??
+        getRangeError(birthDate, getServerTime()))
       : 'Enter the day, the month and all four digits of the year.';
     setError(message);
     if (message) return;

@@ -1,10 +1,8 @@
-import { endpoints, hasErrorCode, type CityOption } from '@pov/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { endpoints, errors, hasErrorCode, limits, type CityOption } from '@pov/contract';
 import { randomInt } from 'es-toolkit';
+import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
 import { useServerConnection } from '../../api/ApiContext';
-import { useApiMutation } from '../../api/queries';
-import { useDevice } from '../../device/DeviceContext';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
@@ -13,60 +11,58 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useBackButton } from '../../ui/useBackButton';
 import { CityField } from './CityField';
-import { storeCurrentUser } from './currentUser';
-import { isAdultOn } from './isAdultOn';
+import { computeAge } from './computeAge';
 import { suggestUsername } from './suggestUsername';
 import { TermsCheckbox } from './TermsCheckbox';
-import { useForgetAccount } from './useSignOut';
+import { useSignUp } from './useSignUp';
 
-const signUpSchema = endpoints.signUp.input;
+const signUpSchema = endpoints.signUp.input.omit(['timeZone']);
+
+// These outlive this step, so that going back to the birth date loses nothing.
+const displayNameAtom = atom('');
+const typedUsernameAtom = atom<string | null>(null);
+const cityAtom = atom<CityOption | null>(null);
 
 export function ProfileStep({ birthDate, onBack }: { birthDate: string; onBack: () => void }) {
-  const { getTimeZone } = useDevice();
   const { getServerTime } = useServerConnection();
-  const queryClient = useQueryClient();
-  const forgetAccount = useForgetAccount();
-  const [displayName, setDisplayName] = useState('');
-  const [typedUsername, setTypedUsername] = useState<string | null>(null);
-  const [usernameSuffix] = useState(() => randomInt(100, 1000));
-  const [city, setCity] = useState<CityOption | null>(null);
+  const [displayName, setDisplayName] = useAtom(displayNameAtom);
+  const [typedUsername, setTypedUsername] = useAtom(typedUsernameAtom);
+  const [city, setCity] = useAtom(cityAtom);
+  const [usernameSuffix, setUsernameSuffix] = useState(() => randomInt(100, 1000));
   const [acceptsTerms, setAcceptsTerms] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const signUp = useSignUp();
   useBackButton(true, onBack);
 
-  const signUp = useApiMutation('signUp', {
-    meta: { showsOwnError: true },
-    onSuccess: (user) => storeCurrentUser(queryClient, user),
-    // With these refusals, the server has erased the account.
-    onError: (error) =>
-      hasErrorCode(error, 'under_age', 'suspended') && forgetAccount(error.message),
-  });
-
   const username = typedUsername ?? suggestUsername(displayName, usernameSuffix);
-  const fields = {
-    birthDate,
-    displayName,
-    username,
-    cityId: city?.id,
-    timeZone: getTimeZone(),
-    acceptsTerms,
-  };
+  const fields = { birthDate, displayName, username, cityId: city?.id, acceptsTerms };
   const isUsernameTaken = hasErrorCode(signUp.error, 'username_taken');
 
   function getFieldError(name: keyof typeof fields): string | null {
     return isSubmitted ? getValidationMessage(signUpSchema.pick([name]), fields) : null;
   }
 
+  function getUsernameError(): string | null {
+    const takenMessage = errors.username_taken.message;
+    if (isUsernameTaken && signUp.variables?.username === username) return takenMessage;
+    if (isUsernameTaken && typedUsername === null)
+      return 'Our suggestion was taken. How about this one?';
+    return getFieldError('username');
+  }
+
+  function replaceTakenSuggestion(error: Error): void {
+    if (hasErrorCode(error, 'username_taken')) setUsernameSuffix(randomInt(100_000, 1_000_000));
+  }
+
   function submitForm(): void {
     setIsSubmitted(true);
-    if (city && signUpSchema.isValidSync(fields)) signUp.mutate({ ...fields, cityId: city.id });
+    if (!city || !signUpSchema.isValidSync(fields)) return;
+    signUp.mutate({ ...fields, cityId: city.id }, { onError: replaceTakenSuggestion });
   }
 
   const footer = (
     <>
-      <ErrorText
-        message={getFieldError('timeZone') ?? (isUsernameTaken ? null : signUp.error?.message)}
-      />
+      <ErrorText message={isUsernameTaken ? null : signUp.error?.message} />
       <Button label="Create account" isBusy={signUp.isPending} onPress={submitForm} />
     </>
   );
@@ -87,17 +83,13 @@ export function ProfileStep({ birthDate, onBack }: { birthDate: string; onBack: 
           label="Username"
           value={username}
           onChangeText={setTypedUsername}
-          error={
-            isUsernameTaken && signUp.variables?.username === username
-              ? signUp.error?.message
-              : getFieldError('username')
-          }
+          error={getUsernameError()}
           autoCapitalize="none"
           autoCorrect={false}
         />
         <CityField
           city={city}
-          isAdult={isAdultOn(birthDate, getServerTime())}
+          isAdult={computeAge(birthDate, getServerTime()) >= limits.adultAge}
           error={getFieldError('cityId')}
           onChange={setCity}
         />

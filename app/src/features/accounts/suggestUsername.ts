@@ -1,4 +1,4 @@
-import { foldText } from '@pov/contract';
+import { foldText, newUsernameField } from '@pov/contract';
 
 const maxStemLength = 16;
 
@@ -8,5 +8,7 @@ export function suggestUsername(displayName: string, suffix: number): string {
   const stem = foldText(displayName)
     .replace(/[^a-z]/g, '')
     .slice(0, maxStemLength);
-  return `${stem || 'shopper'}_${suffix}`;
+  const username = `${stem}_${suffix}`;
+  // The stem is empty for a name in another script, and joined words can spell a refused one.
+  return newUsernameField.isValidSync(username) ? username : `shopper_${suffix}`;
 }

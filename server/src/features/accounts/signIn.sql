@@ -20,6 +20,18 @@ begin
   return true;
 end $$;
 
+create function mark_sign_in_code_sent(p_contact_key text, p_request_id uuid) returns void
+language sql security definer set search_path from current as $$
+  update sign_in_codes set is_sent = true
+  where contact_key = p_contact_key and request_id = p_request_id;
+$$;
+
+-- False while the message is being sent. Null once the code was discarded or replaced.
+create function is_sign_in_code_sent(p_contact_key text, p_request_id uuid) returns boolean
+language sql stable security definer set search_path from current as $$
+  select is_sent from sign_in_codes where contact_key = p_contact_key and request_id = p_request_id;
+$$;
+
 create function discard_sign_in_code(p_contact_key text, p_request_id uuid) returns void
 language sql security definer set search_path from current as $$
   delete from sign_in_codes where contact_key = p_contact_key and request_id = p_request_id;
@@ -65,6 +77,18 @@ begin
   update sign_in_codes set session_id = new_session.id, verification_id = p_verification_id
   where contact_key = p_contact_key;
   return next new_session;
+end $$;
+
+-- Restarts the session's lifetime. It writes at most once a day.
+create function renew_session(p_session_id uuid) returns void
+language plpgsql security definer set search_path from current as $$
+declare
+  renewed_expiry timestamptz := now() + make_interval(days => get_limit('sessionDays'));
+begin
+  update sessions set expires_at = renewed_expiry
+  where id = p_session_id
+    and account_id = current_user_id()
+    and expires_at < renewed_expiry - interval '1 day';
 end $$;
 
 create function delete_expired_credentials() returns void language sql as $$

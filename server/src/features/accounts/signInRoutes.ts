@@ -1,14 +1,40 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { createApiError, limits, parseContact, type Contact } from '@pov/contract';
 import sql from 'sql-template-tag';
 import type { Session } from '../../db/createDatabase';
 import type { Services } from '../../feature';
-import { defineManualRoute, defineRoute, type Route } from '../../http/defineRoute';
+import {
+  defineManualRoute,
+  defineRoute,
+  type RequestContext,
+  type Route,
+} from '../../http/defineRoute';
 import { computeContactKey } from './contactKeys';
 import { sendSignInCode } from './sendSignInCode';
 
+const sendPollIntervalMs = 250;
+const maxSendPollCount = 36;
+
 function generateCode(): string {
   return String(randomInt(10 ** limits.signInCodeLength)).padStart(limits.signInCodeLength, '0');
+}
+
+/** For a repeated request. Resolves once the first one has sent its code, and rejects if it fails. */
+async function waitForSentCode(
+  runTransaction: RequestContext<'requestSignInCode'>['runTransaction'],
+  contactKey: string,
+  requestId: string,
+): Promise<void> {
+  for (let pollCount = 0; pollCount < maxSendPollCount; pollCount += 1) {
+    const isSent = await runTransaction((db) =>
+      db.queryValue<boolean | null>(sql`select is_sign_in_code_sent(${contactKey}, ${requestId})`),
+    );
+    if (isSent) return;
+    if (isSent === null) break;
+    await setTimeout(sendPollIntervalMs);
+  }
+  throw createApiError('sign_in_unavailable');
 }
 
 export function createSignInRoutes(services: Services): Route[] {
@@ -40,10 +66,14 @@ export function createSignInRoutes(services: Services): Route[] {
             ${contactKey}, ${computeCodeKey(contact, code)}, ${requestId},
             ${signer.computeKey('sign-in-client', clientAddress)}, ${settings.signInLimits})`),
       );
-      if (!isNewRequest) return;
+      if (!isNewRequest) return waitForSentCode(runTransaction, contactKey, requestId);
 
       const result = await sendSignInCode(services, contact, code).catch(reportError);
-      if (result === 'sent') return;
+      if (result === 'sent') {
+        return runTransaction((db) =>
+          db.execute(sql`select mark_sign_in_code_sent(${contactKey}, ${requestId})`),
+        );
+      }
       await runTransaction((db) =>
         db.execute(sql`select discard_sign_in_code(${contactKey}, ${requestId})`),
       );

@@ -33,7 +33,11 @@ export function createUserRoutes(): Route[] {
       return runTransaction(readOwnUser);
     }),
 
-    defineRoute('getMe', ({ db }) => readOwnUser(db)),
+    defineRoute('getMe', async ({ db, session }) => {
+      // The app sends this request at each launch, so only an unused session expires.
+      await db.execute(sql`select renew_session(${session.sessionId})`);
+      return readOwnUser(db);
+    }),
 
     defineRoute('updateMe', async ({ db, input }) => {
       const city = input.cityId === undefined ? undefined : getCity(input.cityId);
