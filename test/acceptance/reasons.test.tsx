@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../app/support/actions';
+import { fillField, pressButton, pressControl } from '../app/support/actions';
 import { setUpApp } from '../app/support/setUpApp';
 
 const { world, launchApp } = setUpApp();
@@ -43,6 +43,16 @@ test('the warning follows the text while it is typed', async () => {
 
   await fillField(reasonLabel, 'Love the skinny jeans on you');
   expect(screen.queryByText(warning)).toBeNull();
+});
+
+test("a half-typed reason follows the voter to the ask's own screen", async () => {
+  await openReasonBox();
+  await fillField(reasonLabel, 'The buttons are');
+
+  await pressControl('link', 'Should I get it?');
+
+  await screen.findByRole('button', { name: 'Back' });
+  expect(screen.getByLabelText(reasonLabel)).toHaveDisplayValue('The buttons are');
 });
 
 test('one tap sends a suggested reason to the asker', async () => {

@@ -7,8 +7,9 @@ import {
   type Vote,
 } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
+import { memoize } from 'es-toolkit';
+import { atom, useAtom } from 'jotai';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState } from 'react';
 import { useApiMutation } from '../../api/queries';
 import { Chip } from '../../ui/Chip';
 import { getValidationMessage } from '../../ui/getValidationMessage';
@@ -26,6 +27,9 @@ const suggestedReasons: Record<Choice, string[]> = {
   b: comparisons,
 };
 
+/** One atom per vote id, so that an unsent reason outlives a card that scrolls out of its list. */
+const getTypedTextAtom = memoize((_voteId: string) => atom<string | null>(null));
+
 interface ReasonBoxProps {
   vote: Vote;
   askerName: string;
@@ -35,7 +39,7 @@ interface ReasonBoxProps {
 export function ReasonBox({ vote, askerName, onFocus }: ReasonBoxProps) {
   const queryClient = useQueryClient();
   /** Null while the box shows the saved reason. */
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [typedText, setTypedText] = useAtom(getTypedTextAtom(vote.id));
   const saving = useApiMutation('setReason', {
     meta: { showsOwnError: true },
     onSuccess(result, { reason }) {
