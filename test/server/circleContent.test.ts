@@ -9,6 +9,7 @@ import {
   listNotifications,
   sendMessage,
 } from '../support/circles';
+import { sendReport } from '../support/reportTargets';
 import { setUpWorld } from '../support/setUpWorld';
 
 const world = await setUpWorld();
@@ -193,6 +194,19 @@ describe('the cart', () => {
     await expect(
       addCartItem(world, author, otherCircleId, { photoId: item.photoId }),
     ).rejects.toMatchObject(refusal);
+  });
+
+  test("a block hides a third member's ask that shows the blocked member's photo", async () => {
+    const ask = await askAboutItem(owner, await addCartItem(world, author, circleId));
+    await member.api.blockUser({ userId: author.id });
+    await expect(member.api.getAsk({ askId: ask.id })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test('reporting a cart item hides the asks that show its photo from the reporter', async () => {
+    const item = await addCartItem(world, author, circleId);
+    const ask = await askAboutItem(owner, item);
+    await sendReport(member, { targetType: 'cartItem', id: item.id });
+    await expect(member.api.getAsk({ askId: ask.id })).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test("a leaver loses another member's cart photo, even in their own ask", async () => {

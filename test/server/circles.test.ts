@@ -126,6 +126,16 @@ describe('invitations', () => {
     expect(await friend.api.joinCircle({ circleId })).toMatchObject({ memberCount: 100 });
   });
 
+  test('a teen member is told once when adults who are not their friends join later', async () => {
+    const teen = await addMember(await world.createUser({ age: 15 }));
+    await addMember(friend);
+    await addMember(await world.createUser());
+
+    expect(await listNotifications(teen, 'circle_adult_strangers')).toMatchObject([
+      { body: "This circle has adults who aren't your friends.", actor: null },
+    ]);
+  });
+
   test('an invited teen is told once the circle has an adult who is not their friend', async () => {
     const teen = await world.createUser({ age: 15 });
     await world.insertFriendship(teen, owner);
@@ -207,6 +217,24 @@ describe('asks', () => {
     expect((await owner.api.listCircleAsks({ circleId })).items).toMatchObject([{ id: ask.id }]);
     expect(await listNotifications(owner, 'circle_ask')).toMatchObject([{ askId: ask.id }]);
     expect(await listNotifications(friend, 'circle_ask')).toEqual([]);
+  });
+
+  test("a member is told when the circle's deletion closes their ask", async () => {
+    await owner.api.deleteCircle({ circleId });
+    expect(await listNotifications(friend, 'ask_closed')).toMatchObject([{ askId: ask.id }]);
+  });
+
+  test("an ask that races its owner's removal does not stay live", async () => {
+    const photoAId = await world.uploadPhoto(friend);
+    const postAsk = () => world.createAsk(friend, { photoAId, audience: 'circle', circleId });
+    await Promise.allSettled([
+      ...Array.from({ length: 4 }, postAsk),
+      owner.api.removeMember({ circleId, userId: friend.id }),
+      ...Array.from({ length: 4 }, postAsk),
+    ]);
+
+    const { items } = await friend.api.listOwnAsks({});
+    expect(items.filter(({ state }) => state === 'live')).toEqual([]);
   });
 
   test("a deleted circle's ask closes and stays with its owner alone", async () => {

@@ -52,8 +52,9 @@ begin
   is_asker_teen := is_teen(asker.birth_date, asker.time_zone);
   if p_audience = 'nearby' and is_asker_teen then
     perform raise_refusal('nearby_unavailable');
-  elsif p_audience = 'circle' and not can_view_circle(p_circle_id) then
-    perform raise_refusal('not_found');
+  elsif p_audience = 'circle' then
+    -- A concurrent removal or deletion waits, and then closes this ask too.
+    perform lock_joined_circle(p_circle_id);
   end if;
 
   photo_a := lock_usable_photo(p_photo_a_id, p_circle_id);

@@ -24,6 +24,12 @@ begin
       and is_person_visible(user_id, p_actor_id));
 end $$;
 
+create function list_teens_with_adult_strangers(p_circle_id uuid) returns setof uuid
+language sql stable as $$
+  select user_id from circle_members
+  where circle_id = p_circle_id and has_adult_strangers(user_id, p_circle_id);
+$$;
+
 create function notify_circle(
   p_circle_id uuid, p_type text, p_actor_id uuid, p_ask_id uuid default null
 ) returns void language sql as $$

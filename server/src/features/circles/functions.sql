@@ -159,6 +159,7 @@ create function join_circle(p_circle_id uuid) returns void
 language plpgsql security definer set search_path from current as $$
 declare
   circle_owner_id uuid;
+  warned_teen_ids uuid[];
 begin
   perform lock_joining_user();
   circle_owner_id := (lock_circle(p_circle_id)).owner_id;
@@ -172,7 +173,13 @@ begin
     perform raise_refusal('not_found');
   end if;
 
+  warned_teen_ids := array(select list_teens_with_adult_strangers(p_circle_id)) || current_user_id();
   perform add_own_membership(p_circle_id, 'member');
+  -- A teen who joined before the first adult stranger had no warning on their invitation.
+  perform notify_users(
+    array(select list_teens_with_adult_strangers(p_circle_id) except select unnest(warned_teen_ids)),
+    'circle_adult_strangers', p_circle_id => p_circle_id);
+
   if circle_owner_id = any (list_circle_recipients(p_circle_id, current_user_id())) then
     delete from notifications where circle_id = p_circle_id and type = 'circle_join';
     perform notify_users(
@@ -187,17 +194,26 @@ $$;
 
 -- Closes the circle's open asks: those of `p_owner_id`, or all where it is null.
 create function close_circle_asks(p_circle_id uuid, p_owner_id uuid default null) returns void
-language sql as $$
-  update asks
-  set state = 'closed', ends_at = case when state = 'live' then least(ends_at, now()) end
-  where id in (
-    select id from asks
+language plpgsql as $$
+declare
+  ask asks;
+begin
+  for ask in
+    select * from asks
     where circle_id = p_circle_id
       and state in ('pending', 'live')
       and owner_id = coalesce(p_owner_id, owner_id)
     order by id
-    for no key update);
-$$;
+    for no key update
+  loop
+    update asks
+    set state = 'closed', ends_at = case when state = 'live' then least(ends_at, now()) end
+    where id = ask.id;
+    if ask.owner_id is distinct from current_user_id() then
+      perform notify_users(array[ask.owner_id], 'ask_closed', p_ask_id => ask.id);
+    end if;
+  end loop;
+end $$;
 
 -- The caller holds the circle's lock.
 create function drop_circle(p_circle_id uuid) returns void language plpgsql as $$

@@ -33,6 +33,7 @@ export const circleNotifications: NotificationTemplates = {
     link: buildLinkPath('circles'),
   }),
   circle_join: (row) => describeActivity(row, `${getActorName(row)} joined.`),
+  circle_adult_strangers: (row) => describeActivity(row, adultStrangersWarning),
   circle_ownership: (row) => describeActivity(row, "You're now the owner of this circle."),
   circle_message: (row) => describeActivity(row, `${getActorName(row)} wrote in the chat.`),
   circle_poll: (row) =>

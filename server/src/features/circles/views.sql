@@ -32,5 +32,7 @@ from circle_polls;
 create view cart_item_details with (security_invoker) as
 select
   id, position, circle_id, added_by, get_profile(added_by) as author, photo_id,
-  (select state from photos where photos.id = photo_id) as photo_state, note, created_at
+  -- The row of a photo that was removed for child safety is hidden from its uploader.
+  coalesce((select state from photos where photos.id = photo_id), 'rejected') as photo_state,
+  note, created_at
 from cart_items;

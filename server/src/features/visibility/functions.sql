@@ -90,6 +90,20 @@ end $$;
 
 -- The ask rule
 
+-- Whether a circle's ask shows a cart photo whose uploader the viewer may not see, or whose cart
+-- item they reported.
+create function has_hidden_cart_photo(p_viewer_id uuid, p_ask asks) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (
+    select from photos left join cart_items on cart_items.photo_id = photos.id
+    where photos.id in (p_ask.photo_a_id, p_ask.photo_b_id)
+      and photos.circle_id is not null
+      and (
+        not is_person_visible(p_viewer_id, photos.owner_id)
+        or is_reported_by(p_viewer_id, 'cartItem', cart_items.id)));
+end $$;
+
 -- Whether the ask is addressed to the viewer, whatever its state.
 create function is_in_ask_audience(p_viewer_id uuid, p_ask asks) returns boolean
 language plpgsql stable as $$
@@ -111,7 +125,8 @@ begin
   elsif p_ask.audience = 'everyone' then
     return true;
   elsif p_ask.audience = 'circle' then
-    return is_circle_member(p_viewer_id, p_ask.circle_id);
+    return is_circle_member(p_viewer_id, p_ask.circle_id)
+      and not has_hidden_cart_photo(p_viewer_id, p_ask);
   elsif p_ask.audience = 'friends' and are_friends(p_viewer_id, p_ask.owner_id) then
     return true;
   elsif p_ask.audience = 'nearby' and viewer_group = 'adult' then
