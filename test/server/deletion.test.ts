@@ -276,6 +276,9 @@ describe('evidence', () => {
       'update moderation_cases set evidence_expires_at = evidence_expires_at - $1::interval',
       [`${limits.evidenceRetentionDays} days`],
     );
+    await world.query(
+      `update photos set created_at = created_at - interval '365 days' where state = 'rejected'`,
+    );
     await world.runJob('delete_expired_evidence');
     expect(await listRemains()).toEqual(nothing);
   });

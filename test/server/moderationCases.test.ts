@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { reportTargetNouns, reportTargetTypes, unauthorizedCloseCode } from '@pov/contract';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { addCartItem, fetchPhotoStatus } from '../support/circles';
 import { createReportTarget, readCase, sendReport } from '../support/reportTargets';
 import { setUpWorld } from '../support/setUpWorld';
 
@@ -273,5 +274,68 @@ describe('suspension', () => {
     await changeSuspension(user, 'unsuspend', { actor: colleague });
     await changeSuspension(user, 'suspend', { id });
     expect(await user.api.getMe()).toMatchObject({ status: 'active', suspensionReason: null });
+  });
+});
+
+describe("a reported ask's photo", () => {
+  async function reportAsk(reasonCode) {
+    const [author, viewer] = await world.createUsers(2);
+    const photoAId = await world.uploadPhoto(author);
+    const ask = await world.createAsk(author, { photoAId });
+    return { author, ask, photoAId, caseId: await openAskCase(viewer, ask, reasonCode) };
+  }
+
+  async function openAskCase(reporter, ask, reasonCode) {
+    const receipt = await sendReport(reporter, { targetType: 'ask', id: ask.id }, { reasonCode });
+    return (await moderator.api.findCase(receipt)).caseId;
+  }
+
+  async function purgeAsk(author, ask) {
+    await author.api.deleteAsk({ askId: ask.id });
+    await world.query(`update asks set deleted_at = now() - interval '2 hours' where id = $1`, [
+      ask.id,
+    ]);
+    await world.runJob('purge_deleted_data');
+  }
+
+  test('cannot be posted again although its ask was purged before the decision', async () => {
+    const { author, ask, photoAId, caseId } = await reportAsk('sexual');
+    await purgeAsk(author, ask);
+    await decideCase(caseId, 'uphold');
+    expect((await world.createAsk(author, { photoAId })).state).toBe('removed');
+  });
+
+  test('is not exported once it remains as evidence alone', async () => {
+    const { author, ask } = await reportAsk('sexual');
+    await purgeAsk(author, ask);
+    expect((await author.api.exportData()).photos).toEqual([]);
+  });
+
+  test('is withheld from its uploader after a child-safety report is upheld', async () => {
+    const { author, ask, caseId } = await reportAsk('childSafety');
+    await decideCase(caseId, 'uphold');
+    expect(await fetchPhotoStatus(world, ask.photoAUrl)).toBe(404);
+    expect((await author.api.exportData()).photos).toMatchObject([{ jpegBase64: null }]);
+  });
+
+  test.each([
+    ['childSafety', 'rejected'],
+    ['spam', 'approved'],
+  ])('in a cart, upheld for %s, is then %s', async (reasonCode, photoState) => {
+    const [author, viewer] = await world.createUsers(2);
+    const { id: circleId } = await world.insertCircle(author, [viewer]);
+    const { photoId } = await addCartItem(world, author, circleId);
+    const ask = await world.createAsk(author, { photoAId: photoId, audience: 'circle', circleId });
+    await decideCase(await openAskCase(viewer, ask, reasonCode), 'uphold');
+    expect((await author.api.listCartItems({ circleId })).items).toMatchObject([{ photoState }]);
+  });
+});
+
+test("a report's outcome leads to the list of notifications, not to a missing subject", async () => {
+  const { caseId, viewer } = await openCase();
+  await decideCase(caseId, 'dismiss');
+  expect((await listNotifications(viewer))[0]).toMatchObject({
+    type: 'report_decided',
+    link: '/notifications',
   });
 });

@@ -53,6 +53,17 @@ test('an address stops working once its viewer signs out', async () => {
   expect((await fetchPhoto(ask.photoAUrl)).status).toBe(404);
 });
 
+test("the uploader reads a pending ask's photo", async () => {
+  const ask = await world.createAsk(owner, { verdict: 'unsure' });
+  expect((await fetchPhoto(ask.photoAUrl)).status).toBe(200);
+});
+
+test("the uploader's address stops working once the ask is deleted", async () => {
+  const ask = await world.createAsk(owner);
+  await owner.api.deleteAsk({ askId: ask.id });
+  expect((await fetchPhoto(ask.photoAUrl)).status).toBe(404);
+});
+
 test('a grant opens no other photo', async () => {
   const ask = await world.createAsk(owner);
   const otherPhotoId = await world.uploadPhoto(owner);

@@ -1,7 +1,7 @@
 create policy visible_rows on asks for select using (can_view_ask(id));
 
 create policy shown_in_ask on photos for select using (
-  state = 'approved'
+  (state = 'approved' or owner_id = current_user_id())
   and exists (select from asks where photo_a_id = photos.id or photo_b_id = photos.id));
 
 -- The counts are left out: `get_visible_counts` gives them to those who may see the split.

@@ -1,27 +1,33 @@
+-- Read from the evidence, since the author may have deleted the target by now.
+create function list_case_photo_ids(p_case_id uuid) returns uuid[] language sql stable
+return array(select unnest(photo_ids) from case_evidence where case_id = p_case_id);
+
 -- Returns whether the ask was still there, in which case `remove_ask` has told its owner.
-create function remove_reported_ask(p_ask_id uuid, p_reason_code text) returns boolean
+create function remove_reported_ask(p_case moderation_cases, p_reason_code text) returns boolean
 language plpgsql as $$
 declare
-  ask asks;
+  previous_state text := (select state from asks where id = p_case.target_id);
+  is_photo_violation boolean := p_reason_code in ('sexual', 'noConsent', 'harm')
+    or is_child_safety_case(p_case.id, p_reason_code);
 begin
-  select * into ask from asks where id = p_ask_id;
-  -- An approved photo could be posted again unscreened. A cart photo stays with its cart item.
+  -- An approved photo could be posted again unscreened. A cart photo stays with its cart item
+  -- where the violation can be the question's.
   perform reject_photos(
-    array(select id from photos where id in (ask.photo_a_id, ask.photo_b_id) and circle_id is null),
+    array(
+      select id from photos
+      where id = any (list_case_photo_ids(p_case.id)) and (circle_id is null or is_photo_violation)),
     p_reason_code);
-  perform remove_ask(p_ask_id, p_reason_code);
-  return coalesce(ask.state <> 'removed', false);
+  perform remove_ask(p_case.target_id, p_reason_code);
+  return coalesce(previous_state <> 'removed', false);
 end $$;
 
 -- Removes whatever is left of the case's target, and tells its author why.
 create function remove_case_target(p_case moderation_cases, p_reason_code text) returns void
 language plpgsql as $$
-declare
-  removed_photo_id uuid;
 begin
   case p_case.target_type
     when 'ask' then
-      if remove_reported_ask(p_case.target_id, p_reason_code) then
+      if remove_reported_ask(p_case, p_reason_code) then
         return;
       end if;
     when 'vote' then
@@ -37,10 +43,8 @@ begin
     when 'poll' then
       delete from circle_polls where id = p_case.target_id;
     when 'cartItem' then
-      -- From the evidence, since an ask may still show the photo of a deleted item.
-      select photo_ids[1] into removed_photo_id from case_evidence where case_id = p_case.id;
       delete from cart_items where id = p_case.target_id;
-      perform reject_photos(array[removed_photo_id], p_reason_code);
+      perform reject_photos(list_case_photo_ids(p_case.id), p_reason_code);
     when 'user', 'unmatched' then
       null;
   end case;

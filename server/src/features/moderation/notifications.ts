@@ -1,5 +1,13 @@
-import { describeModerationReason, reportTargetNouns, type ReportTargetType } from '@pov/contract';
+import {
+  buildLinkPath,
+  describeModerationReason,
+  reportTargetNouns,
+  type ReportTargetType,
+} from '@pov/contract';
 import type { NotificationTemplates } from '../notifications/template';
+
+/** These have no subject to open. Without a link, a tap would report the subject as gone. */
+const link = buildLinkPath('notifications');
 
 function describeOutcome(targetType: ReportTargetType, isUpheld: boolean): string {
   const target = `The ${reportTargetNouns[targetType]} you reported`;
@@ -12,6 +20,7 @@ export const moderationNotifications: NotificationTemplates = {
   report_decided: ({ data }) => ({
     title: 'We reviewed your report',
     body: describeOutcome(data.targetType as ReportTargetType, Boolean(data.isUpheld)),
+    link,
   }),
   report_upheld: ({ data }) => ({
     title:
@@ -19,9 +28,11 @@ export const moderationNotifications: NotificationTemplates = {
         ? 'A warning about your account'
         : `Your ${reportTargetNouns[data.targetType as ReportTargetType]} was removed`,
     body: describeModerationReason(String(data.reasonCode)),
+    link,
   }),
   account_restored: () => ({
     title: 'Your account is back',
     body: 'Your suspension has ended. You can ask and vote again.',
+    link,
   }),
 };

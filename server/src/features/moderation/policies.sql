@@ -23,6 +23,10 @@ to app_request;
 
 create policy shown_to_moderators on photos for select using (can_moderate_photo(id, state));
 
+-- Not even the uploader reads a photo that was removed for child safety.
+create policy not_child_safety_evidence on photos as restrictive for select
+using (rejection_reason is distinct from 'childSafety' or is_moderator());
+
 grant select
 on moderation_log, moderation_users, moderation_items, moderation_evidence, moderation_reports
 to app_request;

@@ -11,6 +11,10 @@ create function retain_case_evidence(p_case_id uuid) returns void language sql a
   where id = p_case_id;
 
   update case_evidence set missing_message_count = 0 where case_id = p_case_id;
+
+  -- This reason withholds the files from their uploader, whichever reason the moderator chose.
+  update photos set rejection_reason = 'childSafety'
+  where id = any (list_case_photo_ids(p_case_id)) and state = 'rejected';
 $$;
 
 create function delete_case_evidence(p_case_id uuid) returns void language sql as $$

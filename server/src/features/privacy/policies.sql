@@ -9,4 +9,5 @@ begin
   end loop;
 end $$;
 
-grant execute on function delete_own_account, is_account_deleted to app_request;
+grant execute on function delete_own_account, is_account_deleted, is_own_photo_evidence_only
+to app_request;

@@ -87,3 +87,13 @@ begin
   update photos set purge_after = null where id = any (photo_ids);
   return cardinality(photo_ids);
 end $$;
+
+-- True for a photo of the request's user that nothing shows, and that only a case keeps.
+create function is_own_photo_evidence_only(p_photo_id uuid) returns boolean
+language plpgsql stable security definer set search_path from current as $$
+begin
+  return exists (select from photos where id = p_photo_id and owner_id = current_user_id())
+    and exists (select from case_evidence where photo_ids @> array[p_photo_id])
+    and not exists (select from asks where photo_a_id = p_photo_id or photo_b_id = p_photo_id)
+    and not exists (select from cart_items where photo_id = p_photo_id);
+end $$;

@@ -106,6 +106,7 @@ select position as sort_key, action, target_type, reason_code, created_at
 from moderation_actions
 where user_id = current_user_id() and action in ('remove', 'uphold', 'suspend', 'unsuspend');
 
+-- A photo that remains only as evidence is left out, since it would reveal a report.
 create view exported_photos as
 select id as sort_key, id, state, rejection_reason, width, height, created_at
-from photos where owner_id = current_user_id();
+from photos where owner_id = current_user_id() and not is_own_photo_evidence_only(id);
