@@ -94,3 +94,12 @@ test('the Xcode project parses, and each of its own files exists', () => {
   expect(paths).toContain('PhotoOpinionVoting/PhotoOpinionVoting.entitlements');
   expect(paths.filter((path) => !existsSync(join(appDirectory, 'ios', path)))).toEqual([]);
 });
+
+test('iOS declares a scene delegate that the Xcode project compiles', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = scene.UISceneDelegateClassName.split('.').at(-1);
+  expect(readAppFile('ios/PhotoOpinionVoting.xcodeproj/project.pbxproj')).toContain(
+    `/* ${className}.swift in Sources */,`,
+  );
+});
