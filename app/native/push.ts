@@ -22,6 +22,9 @@ function readDataField(message: RemoteMessage | null, name: string): string | nu
   return typeof value === 'string' && value !== '' ? value : null;
 }
 
+/** iOS reports each tap as an event, and again to the next `getInitialNotification` call. */
+const reportedMessageIds = new Set<string | undefined>();
+
 export const push: PushReceiver = {
   getToken: async () => (hasFirebaseApp() ? getToken(getMessaging()) : null),
   async deleteToken() {
@@ -33,7 +36,8 @@ export const push: PushReceiver = {
     if (!hasFirebaseApp()) return noop;
     function reportMessage(message: RemoteMessage | null): void {
       const type = readDataField(message, 'type');
-      if (type === null) return;
+      if (type === null || reportedMessageIds.has(message?.messageId)) return;
+      reportedMessageIds.add(message?.messageId);
       listener({
         type,
         askId: readDataField(message, 'askId'),
