@@ -5,7 +5,12 @@ import { assertImageResponse, type FileStore } from '../src/device/files';
 const directory = `${Dirs.DocumentDir}/files`;
 
 async function ensureDirectory(): Promise<void> {
-  if (!(await FileSystem.exists(directory))) await FileSystem.mkdir(directory);
+  try {
+    await FileSystem.mkdir(directory);
+  } catch (error) {
+    // Android rejects if it exists. Checking first would race with a concurrent download.
+    if (!(await FileSystem.exists(directory))) throw error;
+  }
 }
 
 async function deletePath(path: string): Promise<void> {

@@ -7,10 +7,15 @@ import type { PhotoPicker } from '../src/device/photos';
 /** Bounds what a 200 MP original costs in JavaScript memory. Skia does the final resize. */
 const maxEdge = 4096;
 
-/** The picker's copy is unblurred and may hold GPS data. On iOS, `uri` is always such a copy. */
-async function deleteTemporaryCopy(uri: string): Promise<void> {
-  const path = uri.replace('file://', '');
-  if (Platform.OS === 'ios' || path.startsWith(Dirs.CacheDir)) await FileSystem.unlink(path);
+const androidCopyPrefix = 'rn_image_picker_lib_temp_';
+
+/** The picker's copies are unblurred and may hold GPS data. */
+async function deleteTemporaryCopies(uri: string): Promise<void> {
+  if (Platform.OS === 'ios') return FileSystem.unlink(uri.replace('file://', ''));
+  // On Android the picker also leaves a copy of the original, whose path it does not report.
+  const names = await FileSystem.ls(Dirs.CacheDir);
+  const copyNames = names.filter((name) => name.startsWith(androidCopyPrefix));
+  await Promise.all(copyNames.map((name) => FileSystem.unlink(`${Dirs.CacheDir}/${name}`)));
 }
 
 export const photoPicker: PhotoPicker = {
@@ -28,7 +33,7 @@ export const photoPicker: PhotoPicker = {
     if (response.errorCode)
       throw new Error(`Picker failed: ${response.errorCode} ${response.errorMessage}`);
     const [asset] = response.assets ?? [];
-    if (asset?.uri) await deleteTemporaryCopy(asset.uri).catch(noop);
+    if (asset?.uri) await deleteTemporaryCopies(asset.uri).catch(noop);
     return asset?.base64 ?? null;
   },
 };
