@@ -62,11 +62,16 @@ for (const place of places) {
   cityRows.set(label, fields.join('|'));
 }
 
+/** Hermes stores a string at one byte a character if all of it is ASCII, and otherwise at two. */
+function encodeRows(rows: Iterable<string>): string {
+  return [...rows].join('\n').replace(/[%\P{ASCII}]/gu, encodeURIComponent);
+}
+
 await writeFile(
   new URL('../src/cities/cities.json', import.meta.url),
   JSON.stringify({
-    regions: [...regionIndexes.keys()].join('\n'),
-    cities: [...cityRows.values()].join('\n'),
+    regions: encodeRows(regionIndexes.keys()),
+    cities: encodeRows(cityRows.values()),
   }),
 );
 console.log(`Wrote ${cityRows.size} cities.`);

@@ -13,8 +13,10 @@ export interface City {
   population: number;
 }
 
-function parseRows(text: string): string[][] {
-  return text.split('\n').map((row) => row.split('|'));
+function parseRows(percentEncodedText: string): string[][] {
+  return decodeURIComponent(percentEncodedText)
+    .split('\n')
+    .map((row) => row.split('|'));
 }
 
 /** Every city, most populous first. The list is stored as text, so it costs nothing until read. */
