@@ -16,6 +16,7 @@ import { IconButton } from './ui/IconButton';
 import { Row } from './ui/layout';
 import { Text } from './ui/Text';
 import { createStyles, radii, spacing } from './ui/theme';
+import { useIsKeyboardOpen } from './ui/useIsKeyboardOpen';
 import { Touchable } from './ui/Touchable';
 
 interface TabButtonProps {
@@ -58,6 +59,9 @@ export function TabBar() {
   const { openScreen } = useNavigation();
   const unreadNotifications = useApiQuery('countUnreadNotifications', undefined).data;
   const circleBadgeCount = useCircleBadgeCount();
+  const isKeyboardOpen = useIsKeyboardOpen();
+
+  if (isKeyboardOpen) return <View style={{ height: insets.bottom }} />;
   return (
     <Row
       role="navigation"

@@ -1,5 +1,12 @@
-import { screen } from '@testing-library/react-native';
-import { fillField, fillSignUpForm, pressButton, signInWithCode } from '../app/support/actions';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  fillField,
+  fillSignUpForm,
+  pressButton,
+  pressControl,
+  signInWithCode,
+} from '../app/support/actions';
+import { startCountingRenders } from '../app/support/renderCounts';
 import { setUpApp } from '../app/support/setUpApp';
 import { getBirthDate } from '../support/createWorld';
 import { createPhoto } from '../support/photos';
@@ -95,4 +102,78 @@ test('check 9: an ask whose photo fails moderation is removed, and others never 
   expect(await screen.findByText("This isn't available anymore.")).toBeOnTheScreen();
   await pressButton('Back');
   expect(await screen.findByText('No asks yet — be the first.')).toBeOnTheScreen();
+});
+
+describe('a feed of two cards', () => {
+  const countdownIntervalMs = 10_000;
+  const getCard = (question) => screen.getByLabelText(question);
+
+  /** The user has voted on the first card, which therefore shows its split. */
+  async function openFeed() {
+    const [owner, user, otherVoter] = await world.createUsers(3);
+    await world.createAsk(owner, { question: 'Second' });
+    const firstAsk = await world.createAsk(owner, { question: 'First' });
+    const { device } = await launchApp({ user });
+    await screen.findByLabelText('Second');
+    fireEvent.press(within(getCard('First')).getByRole('button', { name: 'Love it' }));
+    await screen.findByRole('button', { name: '1 point' });
+    return { firstAsk, otherVoter, network: device.network };
+  }
+
+  // Countdowns tick only when a test calls one of `countdownTicks`.
+  const setRealInterval = setInterval;
+  let countdownTicks;
+  beforeEach(() => {
+    countdownTicks = [];
+    globalThis.setInterval = (callback, delayMs) => {
+      if (delayMs !== countdownIntervalMs) return setRealInterval(callback, delayMs);
+      countdownTicks.push(callback);
+      return setRealInterval(() => undefined, delayMs);
+    };
+  });
+  afterEach(() => {
+    globalThis.setInterval = setRealInterval;
+  });
+
+  test('a vote re-renders its own card and no other', async () => {
+    await openFeed();
+    const countRenders = startCountingRenders();
+
+    await pressButton('Love it');
+    await screen.findByRole('button', { name: '2 points' });
+
+    expect(countRenders(getCard('Second'))).toBeGreaterThan(0);
+    expect(countRenders(getCard('First'))).toBe(0);
+  });
+
+  test('a tally re-renders its own card and no other', async () => {
+    const { firstAsk, otherVoter } = await openFeed();
+    const countRenders = startCountingRenders();
+
+    await world.castVote(otherVoter, firstAsk, 'no');
+    await screen.findByLabelText('Not this one: 1 vote, 50%');
+
+    expect(countRenders(getCard('First'))).toBeGreaterThan(0);
+    expect(countRenders(getCard('Second'))).toBe(0);
+  });
+
+  test("a countdown tick re-renders one card's time left and nothing else", async () => {
+    await openFeed();
+    const countRenders = startCountingRenders();
+
+    act(countdownTicks.at(-1));
+
+    expect(countRenders(getCard('Second'))).toBe(1);
+    expect(countRenders(screen.root)).toBe(1);
+  });
+
+  test('a second tap on another tab does not restart the feed', async () => {
+    const { network } = await openFeed();
+
+    await pressControl('tab', 'Alerts');
+    await pressControl('tab', 'Alerts');
+    await screen.findByText('Nothing yet');
+
+    expect(network.requests.filter(({ url }) => url === '/feed')).toHaveLength(1);
+  });
 });

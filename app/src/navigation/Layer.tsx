@@ -14,6 +14,8 @@ export function Layer({ isActive, staysVisible, children }: LayerProps) {
   const isParentFocused = useIsFocused();
   return (
     <View
+      // A flattened view would detach and reattach its native children when `aria-hidden` changes.
+      collapsable={false}
       aria-hidden={!isActive}
       style={[StyleSheet.absoluteFill, !isActive && !staysVisible && styles.hidden]}
     >
@@ -22,4 +24,4 @@ export function Layer({ isActive, staysVisible, children }: LayerProps) {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { opacity: 0, zIndex: -1, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -1,13 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/IconButton';
+import { KeyboardAwareScrollView } from '../ui/KeyboardAwareScrollView';
 import { Column, layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { createStyles, spacing } from '../ui/theme';
-import { useNavigation } from './navigation';
+import { useScreenReaderFocus } from '../ui/useScreenReaderFocus';
+import { useIsFocused, useNavigation } from './navigation';
 
 interface ScreenProps {
   title: string;
@@ -41,6 +43,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { goBack } = useNavigation();
+  const titleRef = useScreenReaderFocus(useIsFocused());
   const hasLargeTitle = kind === 'tab' || kind === 'root';
 
   return (
@@ -56,6 +59,7 @@ export function Screen({
         )}
         {kind === 'modal' && <IconButton icon={X} label="Close" onPress={onBack ?? goBack} />}
         <Text
+          ref={titleRef}
           role="heading"
           variant={hasLargeTitle ? 'title' : 'strong'}
           numberOfLines={2}
@@ -83,9 +87,9 @@ export function Screen({
 export function ScrollBody({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <KeyboardAwareScrollView contentContainerStyle={styles.body}>
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { layoutStyles } from '../ui/layout';
 import { animateValue, useAnimatedTarget } from '../ui/motion';
+import { spacing } from '../ui/theme';
 import { useBackButton } from '../ui/useBackButton';
 import { Layer } from './Layer';
 import { activeTabAtom, stackAtom, useNavigation } from './navigation';
@@ -50,6 +51,8 @@ function SlidingScreen({ children }: { children: ReactNode }) {
       {...edgeSwipe.panHandlers}
     >
       {children}
+      {/* Keeps the edge's touches from a native pager, whose own gesture would cancel the swipe. */}
+      {Platform.OS === 'ios' && <View collapsable={false} style={styles.edge} />}
     </Animated.View>
   );
 }
@@ -85,4 +88,8 @@ export function ScreenStack({ screens, children }: { screens: Screens; children:
   );
 }
 
-const styles = StyleSheet.create({ stack: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  stack: { flex: 1, overflow: 'hidden' },
+  // No wider than the screens' margin, so that it covers no content.
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: spacing.md },
+});

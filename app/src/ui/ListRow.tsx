@@ -57,7 +57,8 @@ export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowPr
     <Row style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.label}
+        // Unlike `View`, `Switch` does not translate `aria-label` for the phone.
+        accessibilityLabel={content.label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

@@ -1,10 +1,11 @@
 import type { Page } from '@pov/contract';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder } from './states';
 import { spacing } from './theme';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -14,7 +15,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' |
   footer?: ReactElement;
   /** Replaces `query.refetch` for a pull. */
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 function Separator() {
@@ -28,8 +29,12 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   onRefresh = query.refetch,
+  ref,
   ...props
 }: PagedListProps<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  const handleLayout = useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const placeholder = <QueryPlaceholder query={query} />;
@@ -51,6 +56,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
+      onLayout={handleLayout}
       data={items}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={Separator}

@@ -1,14 +1,16 @@
 import { atom, useAtom, useSetAtom } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
-import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Column, layoutStyles, Row } from './layout';
 import { useAnimatedTarget } from './motion';
 import { Text } from './Text';
 import { createStyles, overlayColors, radii, spacing } from './theme';
 import { useBackButton } from './useBackButton';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 interface SheetContent {
   title: string;
@@ -32,6 +34,15 @@ export function useSheet() {
   );
 }
 
+function SheetTitle({ title }: { title: string }) {
+  const titleRef = useScreenReaderFocus(true);
+  return (
+    <Text ref={titleRef} role="heading" variant="heading" style={layoutStyles.fill}>
+      {title}
+    </Text>
+  );
+}
+
 function Sheet({ title, body, onClose }: SheetContent & { onClose: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,18 +61,12 @@ function Sheet({ title, body, onClose }: SheetContent & { onClose: () => void })
         style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="heading" style={layoutStyles.fill}>
-            {title}
-          </Text>
+          <SheetTitle key={title} title={title} />
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
-        <ScrollView
-          key={title}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
+        <KeyboardAwareScrollView key={title} contentContainerStyle={styles.body}>
           {body}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       </Animated.View>
     </Animated.View>
   );
@@ -72,7 +77,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const [sheet, setSheet] = useAtom(sheetAtom);
   return (
     <Column fills>
-      <View aria-hidden={sheet !== null} style={layoutStyles.fill}>
+      <View collapsable={false} aria-hidden={sheet !== null} style={layoutStyles.fill}>
         {children}
       </View>
       {sheet && <Sheet {...sheet} onClose={() => setSheet(null)} />}

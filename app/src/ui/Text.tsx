@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -24,6 +25,7 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   isCentered?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {

@@ -1,6 +1,6 @@
 import { countCharacters } from '@pov/contract';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -44,7 +44,10 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          // Android draws the selection opaque, and colours the cursor and handles separately.
+          selectionColor={Platform.OS === 'android' ? colors.softAccent : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           style={styles.input}
           onFocus={(event) => {
             setIsFocused(true);

@@ -42,7 +42,12 @@ export function LoadingState() {
   const colors = useColors();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        size="large"
+        color={colors.accent}
+      />
     </View>
   );
 }

@@ -41,11 +41,10 @@ function OfflineLabel() {
 interface AskCardProps {
   ask: Ask;
   onOpen?: () => void;
-  onReasonFocus?: () => void;
 }
 
 /** Another user's ask, with the vote buttons or the split. */
-export function AskCard({ ask, onOpen, onReasonFocus }: AskCardProps) {
+export function AskCard({ ask, onOpen }: AskCardProps) {
   return (
     <Card gap="sm" role="article" aria-label={ask.question}>
       <PersonRow person={ask.owner} detail={[ask.city, ask.circleName].filter(Boolean).join(' · ')}>
@@ -63,7 +62,7 @@ export function AskCard({ ask, onOpen, onReasonFocus }: AskCardProps) {
         <OfflineLabel />
       </View>
       {/* Lists reuse a card for another ask, which must not inherit a half-typed reason. */}
-      <VotePanel key={ask.id} ask={ask} onReasonFocus={onReasonFocus} />
+      <VotePanel key={ask.id} ask={ask} />
     </Card>
   );
 }

@@ -1,7 +1,5 @@
 import type { Ask } from '@pov/contract';
-import type { FlashListRef } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
-import { useRef } from 'react';
 import { useApiPages } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Button } from '../../ui/Button';
@@ -9,7 +7,6 @@ import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
 import { useCurrentUserId } from '../accounts/currentUser';
 import { AskRow } from '../asks/AskRow';
-import { useScrollToEditedAsk } from '../asks/useScrollToEditedAsk';
 import { FeedCard } from '../feed/FeedCard';
 import { TabLayout } from './TabLayout';
 
@@ -17,8 +14,6 @@ export function AsksTab({ circleId }: { circleId: string }) {
   const { openScreen } = useNavigation();
   const query = useApiPages('listCircleAsks', { circleId });
   const userId = useCurrentUserId();
-  const listRef = useRef<FlashListRef<Ask>>(null);
-  const scrollToEditedAsk = useScrollToEditedAsk(listRef);
   const isVotable = (ask: Ask) => ask.state === 'live' && ask.ownerId !== userId;
 
   return (
@@ -28,15 +23,10 @@ export function AsksTab({ circleId }: { circleId: string }) {
       }
     >
       <PagedList
-        ref={listRef}
         query={query}
         getItemType={(ask) => (isVotable(ask) ? ask.kind : 'row')}
         renderItem={({ item }) =>
-          isVotable(item) ? (
-            <FeedCard listedAsk={item} onReasonFocus={scrollToEditedAsk} />
-          ) : (
-            <AskRow listedAsk={item} />
-          )
+          isVotable(item) ? <FeedCard listedAsk={item} /> : <AskRow listedAsk={item} />
         }
         empty={
           <EmptyState

@@ -15,12 +15,7 @@ function GoneAskNotice({ askId }: { askId: string }) {
   return <EmptyState icon={Hourglass} title={failure.message} detail="Your vote wasn't counted." />;
 }
 
-interface FeedCardProps {
-  listedAsk: Ask;
-  onReasonFocus: (ask: Ask) => void;
-}
-
-export const FeedCard = memo(function FeedCard({ listedAsk, onReasonFocus }: FeedCardProps) {
+export const FeedCard = memo(function FeedCard({ listedAsk }: { listedAsk: Ask }) {
   const { openScreen } = useNavigation();
   const ask = useListedAsk(listedAsk);
   const [height, setHeight] = useState(0);
@@ -34,11 +29,7 @@ export const FeedCard = memo(function FeedCard({ listedAsk, onReasonFocus }: Fee
     );
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <AskCard
-        ask={ask}
-        onOpen={() => openScreen({ name: 'ask', askId: ask.id })}
-        onReasonFocus={() => onReasonFocus(listedAsk)}
-      />
+      <AskCard ask={ask} onOpen={() => openScreen({ name: 'ask', askId: ask.id })} />
     </View>
   );
 });

@@ -4,23 +4,22 @@ import { onlineManager } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { tabReselectionCountAtom, useIsFocused, useNavigation } from '../../navigation/navigation';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
-import { useScrollToEditedAsk } from '../asks/useScrollToEditedAsk';
 import { FeedCard } from './FeedCard';
 import { useFeed } from './useFeed';
 import { usePrefetchPhotos } from './usePrefetchPhotos';
 import { useReturnAfterAbsence } from './useReturnAfterAbsence';
 
-export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
+/** Not wrapped in `memo`, inside which React 19.2 never updates a `useEffectEvent` callback. */
+export function FeedList({ tab }: { tab: FeedTab }) {
   const store = useStore();
   const isFocused = useIsFocused();
   const { openScreen } = useNavigation();
   const { query, refreshFeed } = useFeed(tab);
   const listRef = useRef<FlashListRef<Ask>>(null);
-  const rememberEditedAsk = useScrollToEditedAsk(listRef);
 
   function restartFeed(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -41,7 +40,7 @@ export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
       query={query}
       onRefresh={refreshFeed}
       getItemType={(ask) => ask.kind}
-      renderItem={({ item }) => <FeedCard listedAsk={item} onReasonFocus={rememberEditedAsk} />}
+      renderItem={({ item }) => <FeedCard listedAsk={item} />}
       empty={
         <EmptyState
           icon={Camera}
@@ -58,4 +57,4 @@ export const FeedList = memo(function FeedList({ tab }: { tab: FeedTab }) {
       }
     />
   );
-});
+}

@@ -19,7 +19,12 @@ export function EntryStatus({ entry }: { entry: OutboxEntry }) {
   return (
     <Row gap="sm">
       <Icon source={icon} size={16} color={color} />
-      <Text variant="caption" color={color} aria-live="polite" style={layoutStyles.shrink}>
+      <Text
+        variant="caption"
+        color={color}
+        accessibilityLiveRegion="polite"
+        style={layoutStyles.shrink}
+      >
         {entry.failure?.message ?? text}
       </Text>
     </Row>

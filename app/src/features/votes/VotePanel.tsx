@@ -11,7 +11,7 @@ import { SplitBars } from './SplitBars';
 import { VoteButtons } from './VoteButtons';
 
 /** The vote comes first. The split and the reason box follow it. */
-export function VotePanel({ ask, onReasonFocus }: { ask: Ask; onReasonFocus?: () => void }) {
+export function VotePanel({ ask }: { ask: Ask }) {
   const { myVote, decision, owner } = ask;
   const entry = useOutboxEntry('vote', ask.id);
   const queuedVote = entry?.item.kind === 'vote' && entry.item.id !== myVote?.id && (
@@ -35,7 +35,7 @@ export function VotePanel({ ask, onReasonFocus }: { ask: Ask; onReasonFocus?: ()
       {!myVote && !canVote && !decision && !queuedVote && (
         <Text color="muted">{errors.ask_ended.message}</Text>
       )}
-      {myVote && <ReasonBox vote={myVote} askerName={owner.displayName} onFocus={onReasonFocus} />}
+      {myVote && <ReasonBox vote={myVote} askerName={owner.displayName} />}
     </Column>
   );
 }
