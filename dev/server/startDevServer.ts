@@ -52,6 +52,6 @@ export async function startDevServer({ databaseUrl, dataDirectory, port }: DevSe
   const server = await createServer({ databaseUrl, settings, ports });
   server.get('/dev/messages', () => sentMessages);
   await serveWebApps(server);
-  await server.listen({ host: '127.0.0.1', port });
-  return { server, serverUrl: `http://localhost:${server.addresses()[0]?.port}` };
+  const address = new URL(await server.listen({ host: '127.0.0.1', port }));
+  return { server, serverUrl: `http://localhost:${address.port}` };
 }
