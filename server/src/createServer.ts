@@ -56,7 +56,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const topicRules = Object.fromEntries(
     features.flatMap((feature) => Object.entries(feature.topicRules ?? {})),
   );
-  await registerLiveChannel(server, { databaseUrl, database, signer, topicRules, reportError });
+  await registerLiveChannel(server, {
+    databaseUrl,
+    database,
+    signer,
+    topicRules,
+    maxSocketCount: settings.capacity.socketCount,
+    reportError,
+  });
 
   const jobs = features.flatMap((feature) => feature.createJobs?.(services) ?? []);
   const stopJobs = await startJobs(jobs, { databaseUrl, db: database.system, reportError });

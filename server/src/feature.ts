@@ -2,7 +2,7 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { Database } from './db/createDatabase';
 import type { Route } from './http/defineRoute';
 import type { Signer } from './http/createSigner';
-import type { Job } from './jobs/startJobs';
+import type { Job } from './jobs/Job';
 import type { TopicRules } from './live/topicRules';
 import type { Ports } from './ports';
 import type { Settings } from './settings';

@@ -5,7 +5,6 @@ import {
   isTaskCancelledError,
   timeout,
   TimeoutStrategy,
-  wrap,
 } from 'cockatiel';
 import { attempt } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
@@ -25,16 +24,16 @@ const flagTimeoutMs = 1000;
 
 /** Each guard counts its own calls, so one port's outage takes no capacity from another. */
 function createCallGuard(portName: keyof Ports, capacity: Capacity) {
-  const policy = wrap(
-    bulkhead(capacity.callCountPerPort),
-    timeout(capacity.portTimeoutMs, TimeoutStrategy.Aggressive),
-  );
+  const concurrencyPolicy = bulkhead(capacity.callCountPerPort);
+  const timeoutPolicy = timeout(capacity.portTimeoutMs, TimeoutStrategy.Aggressive);
   return <Result>(callPort: () => Promise<Result>): Promise<Result> =>
-    policy.execute(callPort).catch((error: unknown) => {
-      const isOverLimit = isTaskCancelledError(error) || isBulkheadRejectedError(error);
-      const cause = isOverLimit ? new Error(`${portName}: ${error.message}`) : error;
-      throw new PortUnavailableError(cause);
-    });
+    concurrencyPolicy
+      .execute(() => timeoutPolicy.execute(callPort))
+      .catch((error: unknown) => {
+        const isOverLimit = isTaskCancelledError(error) || isBulkheadRejectedError(error);
+        const cause = isOverLimit ? new Error(`${portName}: ${error.message}`) : error;
+        throw new PortUnavailableError(cause);
+      });
 }
 
 /** The monitor's failures go to the log alone, since reporting them would call it again. */

@@ -39,17 +39,20 @@ export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
 
 interface PoolOptions {
   size: number;
+  /** This many connections are never closed for being idle. */
+  minSize?: number;
   /** Without it, a query waits for as long as its connection stays open. */
   queryTimeoutMs?: number;
 }
 
 export function createPool(
   databaseUrl: string,
-  { size, queryTimeoutMs }: PoolOptions,
+  { size, minSize = 0, queryTimeoutMs }: PoolOptions,
   reportError: (error: unknown) => void,
 ): pg.Pool {
   const pool = new pg.Pool({
     ...parseDatabaseUrl(databaseUrl),
+    min: minSize,
     max: size,
     query_timeout: queryTimeoutMs,
     // Releases the row locks of a server that lost its network inside a transaction.

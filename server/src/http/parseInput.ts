@@ -9,13 +9,21 @@ function isFlatValue(value: unknown, field: unknown): boolean {
   return field instanceof ArraySchema && value.every(isPrimitive);
 }
 
+/** False where all of the endpoint's input is in its path. */
+export function hasJsonBody(endpoint: Endpoint): boolean {
+  if (!hasRequestBody(endpoint) || typeof endpoint.input !== 'object') return false;
+  const pathSegments = endpoint.path.split('/');
+  return Object.keys(endpoint.input.fields).some((name) => !pathSegments.includes(`:${name}`));
+}
+
 export function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown {
   const schema = endpoint.input;
   if (!schema) return undefined;
   if (schema === 'image') return request.body ?? Buffer.alloc(0);
 
-  const payload = (hasRequestBody(endpoint) ? request.body : request.query) ?? {};
-  if (hasRequestBody(endpoint) && !isPlainObject(payload)) {
+  const isJson = hasJsonBody(endpoint);
+  const payload = (isJson ? request.body : request.query) ?? {};
+  if (isJson && !isPlainObject(payload)) {
     throw createApiError('invalid_input', { message: 'The request body must be a JSON object.' });
   }
 

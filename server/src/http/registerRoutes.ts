@@ -1,11 +1,4 @@
-import {
-  endpoints,
-  hasRequestBody,
-  limits,
-  type Endpoint,
-  type EndpointName,
-  type RateLimit,
-} from '@pov/contract';
+import { endpoints, limits, type Endpoint, type EndpointName, type RateLimit } from '@pov/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import sql from 'sql-template-tag';
 import type { Database, Queries, Session } from '../db/createDatabase';
@@ -13,7 +6,7 @@ import { readBearerSession, type Signer } from './createSigner';
 import type { ReserveUpload } from './createUploadBudget';
 import type { Route } from './defineRoute';
 import { normalizeClientAddress } from './normalizeClientAddress';
-import { parseInput } from './parseInput';
+import { hasJsonBody, parseInput } from './parseInput';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -85,8 +78,8 @@ export async function registerRoutes(
   for (const route of routes) {
     await server.register((scope, _options, done) => {
       const endpoint: Endpoint = endpoints[route.name];
-      // An image is judged by its bytes, and a request without input may have any empty body.
-      if (!hasRequestBody(endpoint) || typeof endpoint.input !== 'object') {
+      // An image is judged by its bytes, and a body that holds no input is ignored.
+      if (!hasJsonBody(endpoint)) {
         scope.removeAllContentTypeParsers();
         scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
           onParsed(null, body),

@@ -3,10 +3,8 @@ import sql from 'sql-template-tag';
 import { createPool } from '../db/connection';
 import type { Queries } from '../db/createDatabase';
 import { concurrencyByGroup, type Job, type JobGroup } from './Job';
-import { JobRunner } from './JobRunner';
+import { RunnerSupervisor } from './RunnerSupervisor';
 import { startPeriodicTask } from './startPeriodicTask';
-
-export type { Job };
 
 interface JobOptions {
   databaseUrl: string;
@@ -15,7 +13,7 @@ interface JobOptions {
 }
 
 /** One connection listens for new jobs, and the other fetches them and records their results. */
-const queuePoolOptions = { size: 2, queryTimeoutMs: 30_000 };
+const queuePoolOptions = { size: 2, minSize: 2, queryTimeoutMs: 30_000 };
 const unlockIntervalMs = 2000;
 
 /** Returns the function that stops the runners, after the jobs in flight have finished. */
@@ -25,11 +23,11 @@ export async function startJobs(
 ): Promise<() => Promise<void>> {
   const createQueuePool = () => createPool(databaseUrl, queuePoolOptions, reportError);
   const jobsByGroup = groupBy(allJobs, (job) => job.group ?? 'database');
-  const runners = Object.entries(jobsByGroup).map(([group, jobs]) => {
+  const supervisors = Object.entries(jobsByGroup).map(([group, jobs]) => {
     const concurrency = concurrencyByGroup[group as JobGroup];
-    return new JobRunner({ jobs, concurrency, createQueuePool, reportError });
+    return new RunnerSupervisor(createQueuePool, { jobs, concurrency, reportError });
   });
-  await Promise.all(runners.map((runner) => runner.start()));
+  await Promise.all(supervisors.map((supervisor) => supervisor.start()));
 
   const stopUnlocking = startPeriodicTask(
     () => db.execute(sql`select unlock_abandoned_jobs()`),
@@ -37,6 +35,6 @@ export async function startJobs(
     reportError,
   );
   return async () => {
-    await Promise.all([stopUnlocking(), ...runners.map((runner) => runner.stop())]);
+    await Promise.all([stopUnlocking(), ...supervisors.map((supervisor) => supervisor.stop())]);
   };
 }

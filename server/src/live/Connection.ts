@@ -8,6 +8,11 @@ export function encodeFrame(event: LiveEvent): Buffer {
   return Buffer.from(JSON.stringify(event));
 }
 
+/** A client that stopped reading is dropped. It catches up when it reconnects. */
+export function dropIfStalled(socket: WebSocket): void {
+  if (socket.bufferedAmount > maxBufferedBytes) socket.terminate();
+}
+
 /** An authenticated socket. */
 export class Connection {
   /** A `pending` subscription is being authorised, and receives nothing yet. */
@@ -26,9 +31,8 @@ export class Connection {
     if (this.subscriptions.get(topic) === 'active') this.sendFrame(frame);
   }
 
-  /** A client that stopped reading is dropped. It catches up when it reconnects. */
   private sendFrame(frame: Buffer): void {
-    if (this.socket.bufferedAmount > maxBufferedBytes) this.socket.terminate();
-    else this.socket.send(frame, { binary: false });
+    this.socket.send(frame, { binary: false });
+    dropIfStalled(this.socket);
   }
 }

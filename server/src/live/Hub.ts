@@ -3,6 +3,7 @@ import { encodeFrame, type Connection } from './Connection';
 import { MultiMap } from './MultiMap';
 import type { EventSignal, Signal } from './signals';
 import { TallyBroadcaster } from './TallyBroadcaster';
+import type { TallyRepairer } from './TallyRepairer';
 import type { TopicGuard } from './topicRules';
 
 /** This process's subscriptions. It decides who may hold one, and delivers events to them. */
@@ -14,6 +15,7 @@ export class Hub {
 
   constructor(
     private readonly guard: TopicGuard,
+    private readonly tallyRepairer: TallyRepairer,
     private readonly onSignalError: (error: unknown) => void,
   ) {}
 
@@ -39,7 +41,10 @@ export class Hub {
     subscriptions.set(topic, 'active');
     const snapshot = await this.guard.readSnapshot(topic);
     if (!subscriptions.has(topic)) return;
-    if (snapshot) connection.sendEvent(snapshot);
+    if (snapshot) {
+      this.tallyRepairer.recordSnapshot(topic, snapshot);
+      connection.sendEvent(snapshot);
+    }
     connection.sendEvent({ type: 'subscribed', topic });
   }
 
@@ -48,9 +53,13 @@ export class Hub {
     this.connectionsByTopic.delete(topic, connection);
   }
 
+  hasSubscribers(topic: Topic): boolean {
+    return this.connectionsByTopic.has(topic);
+  }
+
   /** Signals are handled one at a time, so an event never overtakes a loss of access. */
   enqueueSignal(signal: Signal): void {
-    if (signal.kind !== 'recheckUser' && !this.connectionsByTopic.has(signal.topic)) return;
+    if (signal.kind !== 'recheckUser' && !this.hasSubscribers(signal.topic)) return;
     this.signalQueue = this.signalQueue
       .then(() => this.handleSignal(signal))
       .catch(this.onSignalError);
@@ -79,6 +88,7 @@ export class Hub {
 
     // Only an ask has thousands of subscribers. Later signals do not wait until all have its tally.
     if (event.type === 'tally.changed') {
+      this.tallyRepairer.recordBroadcast(topic, event);
       return this.tallyBroadcaster.publishTally(topic, event, recipients);
     }
     const frame = encodeFrame(event);

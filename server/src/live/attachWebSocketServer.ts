@@ -12,12 +12,14 @@ declare module 'fastify' {
 /** Upgrades bypass Fastify's router, which would retain a request and a reply for every socket. */
 export function attachWebSocketServer(
   server: FastifyInstance,
+  maxSocketCount: number,
   handleSocket: (socket: WebSocket) => void,
 ): void {
-  const websocketServer = new WebSocketServer({
+  const websocketServer: WebSocketServer = new WebSocketServer({
     noServer: true,
     path: livePath,
     maxPayload: limits.socketFrameBytes,
+    verifyClient: (_info, respond) => respond(websocketServer.clients.size < maxSocketCount, 503),
   });
   server.decorate('websocketServer', websocketServer);
   server.server.on('upgrade', (request, stream, head) => {

@@ -2,7 +2,7 @@ import { heartbeatIntervalMs, unauthorizedCloseCode, type ClientMessage } from '
 import type { RawData, WebSocket } from 'ws';
 import { object, string } from 'yup';
 import type { Signer } from '../http/createSigner';
-import { Connection } from './Connection';
+import { Connection, dropIfStalled } from './Connection';
 import type { Hub } from './Hub';
 
 export const closeCodes = { policyViolation: 1008, internalError: 1011, reconnect: 1012 };
@@ -60,6 +60,8 @@ export function serveSocket(
     messageCount = 0;
   }, idleTimeoutMs);
 
+  // ws answers each ping by itself, whether or not the client reads the answers.
+  socket.on('ping', () => dropIfStalled(socket));
   socket.on('pong', () => {
     if (connection) messageCount += 1;
   });

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
-import type { Job } from '../../jobs/startJobs';
+import type { Job } from '../../jobs/Job';
 
 export function createAskJobs({ database: { system } }: Services): Job[] {
   return [

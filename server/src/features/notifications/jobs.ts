@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
-import type { Job } from '../../jobs/startJobs';
+import type { Job } from '../../jobs/Job';
 import type { PushResult } from '../../ports';
 import { presentNotification } from './presentNotification';
 import type { NotificationRow } from './template';
@@ -45,5 +45,5 @@ export function createPushJobs({ database: { system }, ports, reportError }: Ser
   }
 
   // Each new push queues this job too. The schedule sends retries, and what quiet hours held.
-  return [{ name: 'send_pushes', schedule: '* * * * *', run: sendDuePushes }];
+  return [{ name: 'send_pushes', group: 'pushes', schedule: '* * * * *', run: sendDuePushes }];
 }

@@ -1,12 +1,13 @@
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
-import type { Job } from '../../jobs/startJobs';
+import type { Job } from '../../jobs/Job';
 import { buildStoreKey } from './addresses';
 
 export function createPhotoJobs({ database: { system }, ports }: Services): Job[] {
   return [
     {
       name: 'screen_photo',
+      group: 'photos',
       // While this fails or is unsure, the photo stays pending, where moderators see it.
       async run({ photoId }: { photoId: string }) {
         const [photo] = await system.queryRows<{ isTeen: boolean }>(sql`

@@ -1,4 +1,5 @@
 import { createApiError, hasErrorCode, idempotencyKeyHeader, photoSizes } from '@pov/contract';
+import { bulkhead } from 'cockatiel';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 import { defineManualRoute, type Route } from '../../http/defineRoute';
@@ -6,12 +7,16 @@ import { buildStoreKey } from './addresses';
 import { derivePhotoId } from './derivePhotoId';
 import { encodePhoto } from './encodePhoto';
 
+/** Decoding takes many times an upload's memory, and threads that DNS and files also need. */
+const concurrentEncodingCount = 2;
+
 export function createPhotoRoutes({ database, ports, signer }: Services): Route[] {
+  const encodingQueue = bulkhead(concurrentEncodingCount, Infinity);
   return [
     defineManualRoute('uploadPhoto', async ({ input, session, reply, runTransaction }) => {
       // Refuses a revoked session before any time is spent on decoding.
       await runTransaction(() => Promise.resolve());
-      const { width, height, files } = await encodePhoto(input);
+      const { width, height, files } = await encodingQueue.execute(() => encodePhoto(input));
       const idempotencyKey = reply.request.headers[idempotencyKeyHeader]?.toString();
       const id = derivePhotoId(signer, { userId: session.userId, idempotencyKey, bytes: input });
 

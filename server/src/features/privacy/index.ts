@@ -7,6 +7,7 @@ export const privacyFeature: Feature = {
   createJobs: (services) => [
     {
       name: 'purge_deleted_data',
+      group: 'photos',
       schedule: '*/10 * * * *',
       run: () => purgeDeletedData(services),
     },

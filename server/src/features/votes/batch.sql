@@ -35,6 +35,7 @@ begin
         request."askId", request.choice, request.reason, request."reasonState", request.id);
     exception
       when sqlstate 'RF001' then refusal := sqlerrm;
+      when deadlock_detected then raise; -- Not this vote's fault. The server repeats the batch.
       when others then failure := sqlerrm;
     end;
     return next;

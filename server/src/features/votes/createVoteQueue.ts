@@ -25,7 +25,6 @@ const queueOptions = {
   maxBatchSize: 60,
   // The database works on one batch while this process answers the voters of the other.
   concurrency: 2,
-  maxQueueLength: 5000,
 };
 
 /** Votes that arrive during a commit share the next one. A lone vote waits for nothing. */
@@ -39,7 +38,8 @@ export function createVoteQueue(
       sql`select * from cast_vote_batch(${JSON.stringify(requests)})`,
     );
   }
-  const commitVote = createBatchQueue(commitVotes, queueOptions);
+  const maxQueueLength = services.settings.capacity.queuedVoteCount;
+  const commitVote = createBatchQueue(commitVotes, { ...queueOptions, maxQueueLength });
 
   return async (request) => {
     const { result, refusal, failure } = await commitVote(request);
