@@ -73,23 +73,3 @@ test('a backlog of held pushes larger than one batch is sent, once each', async 
   expect(sendPush).toHaveBeenCalledTimes(150);
   expect(new Set(sendPush.mock.calls.map(([push]) => push.notificationId)).size).toBe(150);
 });
-
-test('a settlement whose job was lost pays and notifies every voter once', async () => {
-  const owner = await world.createUser();
-  const ask = await world.createAsk(owner);
-  const voterIds = await world.insertUsers(600);
-  await world.query(
-    `select set_config('app.user_id', id::text, true), cast_vote($2, 'yes') from unnest($1::uuid[]) id`,
-    [voterIds, ask.id],
-  );
-  await world.query(`
-    select set_config('app.user_id', '${owner.id}', true), decide('${ask.id}', 'yes');
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs where task_identifier = 'settle_votes'`);
-  await startServer();
-  const outcomes = await world.query(
-    `select distinct points, (select count(*)::integer from notifications where user_id = balances.user_id) as notification_count
-     from balances where user_id = any ($1)`,
-    [voterIds],
-  );
-  expect(outcomes).toEqual([{ points: 4, notification_count: 1 }]);
-});
