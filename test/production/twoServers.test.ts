@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { unauthorizedCloseCode } from '@pov/contract';
 import { afterAll, describe, expect, test, vi } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { createCheckedClient } from '../support/createCheckedClient';
 import { openSocket } from '../support/openSocket';
 import { createPhoto } from '../support/photos';
 import { setUpWorld } from '../support/setUpWorld';
 import { waitUntil } from '../support/waitUntil';
-import { lockUserRow } from './support/lockUserRow';
 import { startSecondServer } from './support/startSecondServer';
 
 const world = await setUpWorld();
@@ -71,17 +71,18 @@ describe('a server that shuts down', () => {
   test('finishes a request in flight, then closes its connection', async () => {
     const user = await world.createUser();
     const server = await startSecondServer(world);
-    const lock = await lockUserRow(world, user);
+    const transaction = await beginTransaction(world);
+    await transaction.query('select from users where id = $1 for no key update', [user.id]);
     const request = fetch(`${server.serverUrl}/api/me`, {
       method: 'PATCH',
       headers: { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' },
       body: JSON.stringify({ displayName: 'Renamed' }),
     });
-    await lock.waitForBlockedQuery();
+    await transaction.waitForBlockedQuery();
 
     const closing = server.close();
     await waitUntil(() => !server.isListening());
-    await lock.release();
+    await transaction.commit();
 
     const response = await request;
     expect(await response.json()).toMatchObject({ displayName: 'Renamed' });

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import pg from 'pg';
-import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { insertMessage, listMessages } from '../../app/src/features/chat/messagePages';
 import { abusiveText, insertMessages, listNotifications, sendMessage } from '../support/circles';
 import { setUpWorld } from '../support/setUpWorld';
-import { waitUntil } from '../support/waitUntil';
 
 const world = await setUpWorld();
 let author, reader, circleId;
@@ -33,19 +32,6 @@ async function subscribeToRoom() {
   const socket = await world.connectSocket(reader);
   await socket.subscribe(`circle_${circleId}`);
   return socket;
-}
-
-/** A connection with an open transaction under the request role, as `user`. */
-async function beginTransaction(user) {
-  const client = new pg.Client({
-    connectionString: world.databaseUrl,
-    options: '-c search_path=app',
-  });
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin; set local role app_request');
-  await client.query(`select set_config('app.user_id', $1, true)`, [user.id]);
-  return client;
 }
 
 test('the longest possible message arrives whole as a message.received event', async () => {
@@ -76,17 +62,17 @@ test("another member's message id is refused", async () => {
 });
 
 test('a message cannot commit before one with a lower position', async () => {
-  const client = await beginTransaction(author);
-  await client.query(`select send_message($1, $2, 'First', null, false)`, [circleId, randomUUID()]);
+  const transaction = await beginTransaction(world, author);
+  await transaction.query(`select send_message($1, $2, 'First', null, false)`, [
+    circleId,
+    randomUUID(),
+  ]);
 
   const secondSend = sendMessage(reader, circleId, 'Second');
-  await waitUntil(async () => {
-    const query = 'select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))';
-    return (await world.query(query, [client.processID])).length > 0;
-  });
+  await transaction.waitForBlockedQuery();
   expect(await listAllBodies()).toEqual([]);
 
-  await client.query('commit');
+  await transaction.commit();
   await secondSend;
   expect(await listAllBodies()).toEqual(['First', 'Second']);
 });
@@ -232,14 +218,14 @@ test('reading the chat removes its notification', async () => {
 test('opening a large room and counting its unread messages read a bounded number of rows', async () => {
   await insertMessages(world, author, circleId, 5000);
   await world.query('analyze messages');
-  const client = await beginTransaction(reader);
+  const transaction = await beginTransaction(world, reader);
 
-  const { rows: summaries } = await client.query('select unread_count from list_chat_summaries()');
-  await client.query(
+  const summaries = await transaction.query('select unread_count from list_chat_summaries()');
+  await transaction.query(
     'select build_message(messages) from messages where circle_id = $1 order by position desc limit 21',
     [circleId],
   );
-  const { rows } = await client.query(
+  const rows = await transaction.query(
     `select (seq_tup_read + idx_tup_fetch)::integer as row_count
      from pg_stat_xact_user_tables where relname = 'messages'`,
   );

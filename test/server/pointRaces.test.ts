@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import pg from 'pg';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import {
   createLiveAsk,
   createPro,
@@ -12,7 +12,6 @@ import {
   spendPoints,
 } from '../support/points';
 import { setUpWorld } from '../support/setUpWorld';
-import { waitUntil } from '../support/waitUntil';
 
 const world = await setUpWorld();
 const userCount = 3;
@@ -116,26 +115,14 @@ async function createOpenRequest() {
   return { asker, pro, requestId: await requestVerdict(asker, ask, pro) };
 }
 
-async function beginTransaction() {
-  const client = new pg.Client({
-    connectionString: world.databaseUrl,
-    options: '-c search_path=app',
-  });
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin');
-  return client;
-}
-
-async function commitOnceBlocking(client) {
-  const statement = 'select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))';
-  await waitUntil(async () => (await world.query(statement, [client.processID])).length > 0);
-  await client.query('commit');
+async function commitOnceBlocking(transaction) {
+  await transaction.waitForBlockedQuery();
+  await transaction.commit();
 }
 
 test('an answer that began in time wins against the expiry, with no refund', async () => {
   const { asker, pro, requestId } = await createOpenRequest();
-  const answering = await beginTransaction();
+  const answering = await beginTransaction(world);
   await answering.query(`select set_config('app.user_id', $1, true), lock_balances($2)`, [
     pro.id,
     [asker.id],
@@ -153,7 +140,7 @@ test('an answer that began in time wins against the expiry, with no refund', asy
 
 test('an answer that waited for the expiry is refused, with one refund', async () => {
   const { asker, pro, requestId } = await createOpenRequest();
-  const expiring = await beginTransaction();
+  const expiring = await beginTransaction(world);
   await setRequestAge(expiring, requestId, '25 hours');
   await expiring.query('select expire_pro_requests()');
 

@@ -1,6 +1,5 @@
 import { serverTimeHeader } from '@pov/contract';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import { getAdapter } from 'axios';
 import { noop } from 'es-toolkit';
 import { createServerConnection } from '../../app/src/api/createServerConnection';
 import { createAccountStorage } from '../../app/src/api/storage/createAccountStorage';
@@ -8,10 +7,10 @@ import { openOutbox } from '../../app/src/features/outbox/openOutbox';
 import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createNetworkError } from '../../dev/preview/device/createSimulatedNetwork';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
+import { httpAdapter } from './httpAdapter';
 import { waitUntil } from './waitUntil';
 
 const weekMs = 7 * 86_400_000;
-const sendRequest = getAdapter('fetch');
 const neverSettle = () => new Promise(noop);
 
 /** When the server gets the request. `late` is after the outbox has emptied. */
@@ -68,9 +67,9 @@ export function createFaultyPhone(serverUrl, user, faults) {
   async function handleRequest(sender, config) {
     if (sender.killOutcome) return neverSettle();
     const fault = remainingFaults.shift();
-    if (!fault) return sendRequest(config);
+    if (!fault) return httpAdapter(config);
 
-    if (fault.delivery === 'at once') await sendRequest(config);
+    if (fault.delivery === 'at once') await httpAdapter(config);
     if (fault.delivery === 'late') lateRequests.push(config);
     if (fault.outcome === 'no response') throw createNetworkError(config);
     if (fault.outcome === '503')
@@ -115,7 +114,7 @@ export function createFaultyPhone(serverUrl, user, faults) {
       return entries.length === 0;
     });
     app.kill('kill');
-    await Promise.all(lateRequests.map(sendRequest));
+    await Promise.all(lateRequests.map(httpAdapter));
   }
 
   return { launchApp, drainOutbox };

@@ -32,8 +32,10 @@ export function createUniqueName() {
 export function createWorld({ serverUrl, databaseUrl, directory }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    options: '-c search_path=app',
+    options: '-c search_path=app -c jit=off',
     max: 4,
+    // A new connection must load the catalogue and compile each function again.
+    idleTimeoutMillis: 0,
   });
   // Fault tests cut every connection to the database.
   pool.on('error', () => {});
@@ -127,10 +129,12 @@ export function createWorld({ serverUrl, databaseUrl, directory }) {
   /** Resolves once no job is due or running. */
   function waitForJobs() {
     return waitUntil(async () => {
-      const dueJobs = await query(
-        'select from graphile_worker.jobs where run_at <= now() and (attempts < max_attempts or locked_at is not null)',
-      );
-      return dueJobs.length === 0;
+      // The name makes it a prepared statement. Planning it costs more than running it.
+      const { rowCount } = await pool.query({
+        name: 'list_due_jobs',
+        text: 'select from graphile_worker.jobs where run_at <= now() and (attempts < max_attempts or locked_at is not null)',
+      });
+      return rowCount === 0;
     });
   }
 

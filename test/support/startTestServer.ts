@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createServer } from '@pov/server';
-import { createDatabase, dropDatabase } from '../../dev/server/databases';
+import { createDatabase, dropDatabase, runStatement } from '../../dev/server/databases';
 import { createLocalSettings } from '../../dev/server/localSettings';
 import { createFakePorts } from '../fakes/serverPorts';
 
@@ -14,6 +14,8 @@ import { createFakePorts } from '../fakes/serverPorts';
 export async function startTestServer({ settings: overrides = {}, beforeListen = undefined } = {}) {
   const databaseName = `pov_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = await createDatabase(databaseName, process.env.TEST_TEMPLATE_DATABASE);
+  // No test crashes PostgreSQL itself, so no commit needs to wait for the disk.
+  await runStatement(databaseUrl, `alter database ${databaseName} set synchronous_commit = off`);
   const directory = await mkdtemp(join(tmpdir(), 'pov-test-'));
   const ports = createFakePorts(directory, databaseUrl);
   const settings = {
