@@ -72,9 +72,7 @@ export class Hub {
       case 'recheckTopic':
         return this.recheckTopic(signal.topic);
       case 'recheckUser':
-        for (const connection of this.connectionsByUser.get(signal.userId)) {
-          await this.recheckConnection(connection);
-        }
+        return this.recheckUser(signal.userId);
     }
   }
 
@@ -98,6 +96,11 @@ export class Hub {
   private async recheckTopic(topic: Topic): Promise<void> {
     const connections = this.connectionsByTopic.get(topic);
     await Promise.all(connections.map((connection) => this.checkSubscription(connection, topic)));
+  }
+
+  private async recheckUser(userId: string): Promise<void> {
+    const connections = this.connectionsByUser.get(userId);
+    await Promise.all(connections.map((connection) => this.recheckConnection(connection)));
   }
 
   private async recheckConnection(connection: Connection): Promise<void> {

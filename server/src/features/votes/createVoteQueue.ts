@@ -21,7 +21,7 @@ interface VoteOutcome {
 }
 
 const queueOptions = {
-  // Each vote is a subtransaction, and more than 64 of them slow every other session down.
+  // Bounds how long a batch holds its asks' locks, for which a decision or a spend may be waiting.
   maxBatchSize: 60,
   // The database works on one batch while this process answers the voters of the other.
   concurrency: 2,

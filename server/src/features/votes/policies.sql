@@ -8,4 +8,6 @@ create policy reasons_on_own_asks on votes for select using (
   and can_view_person(voter_id));
 
 grant select on votes to app_request;
-grant execute on function cast_vote, set_reason, build_vote, lock_vote_rows to app_request;
+grant execute on function
+  cast_vote, cast_votes, cast_vote_batch, lock_vote_rows, set_reason, build_vote
+to app_request;
