@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { maxSocketsPerUser } from '../../server/src/live/Hub';
 import { TallyBroadcaster } from '../../server/src/live/TallyBroadcaster';
 import { setUpWorld } from '../support/setUpWorld';
 import { waitUntil } from '../support/waitUntil';
@@ -48,6 +49,19 @@ test('sockets that subscribe together each get their own answer', async () => {
   const sockets = await Promise.all(voters.map(world.connectSocket));
   const answers = await Promise.all(sockets.map((socket) => socket.subscribe(`tally_${ask.id}`)));
   expect(answers).toEqual(hasVoted);
+});
+
+test("a socket beyond an account's limit closes its oldest one", async () => {
+  const user = await world.createUser();
+  const oldestSocket = await world.connectSocket(user);
+  const newerSockets = await Promise.all(
+    range(maxSocketsPerUser).map(() => world.connectSocket(user)),
+  );
+  await oldestSocket.waitForClose();
+  const answers = await Promise.all(
+    newerSockets.map((socket) => socket.subscribe(`user_${user.id}`)),
+  );
+  expect(answers).not.toContain(false);
 });
 
 describe('a tally for 250 subscribers', () => {

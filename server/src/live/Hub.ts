@@ -6,6 +6,9 @@ import { TallyBroadcaster } from './TallyBroadcaster';
 import type { TallyRepairer } from './TallyRepairer';
 import type { TopicGuard } from './topicRules';
 
+/** Bounds the checks that one account's change of access puts ahead of everyone's events. */
+export const maxSocketsPerUser = 20;
+
 /** This process's subscriptions. It decides who may hold one, and delivers events to them. */
 export class Hub {
   private readonly connectionsByUser = new MultiMap<string, Connection>();
@@ -21,7 +24,11 @@ export class Hub {
 
   // Here and in `subscribe`, registering before checking means that no recheck is missed.
   async addConnection(connection: Connection): Promise<void> {
-    this.connectionsByUser.add(connection.session.userId, connection);
+    const { userId } = connection.session;
+    this.connectionsByUser.add(userId, connection);
+    for (const { socket } of this.connectionsByUser.get(userId).slice(0, -maxSocketsPerUser)) {
+      socket.terminate();
+    }
     if (await this.checkSession(connection)) connection.sendEvent({ type: 'ready' });
   }
 

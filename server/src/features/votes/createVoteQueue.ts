@@ -21,9 +21,9 @@ interface VoteOutcome {
 }
 
 const queueOptions = {
-  // Bounds how long a batch holds its asks' locks, for which a decision or a spend may be waiting.
-  maxBatchSize: 60,
-  // The database works on one batch while this process answers the voters of the other.
+  // Larger batches save little on commits, and leave this process idle while it waits for them.
+  maxBatchSize: 20,
+  // Batches on different asks run in parallel. On one ask, the second starts as the first commits.
   concurrency: 2,
 };
 
