@@ -141,6 +141,18 @@ test('a failing sender gives "Can\'t sign in right now"', async () => {
   });
 });
 
+test('six failed sends do not use up the hourly limit', async () => {
+  const contact = `${randomUUID()}@example.com`;
+  const sendEmail = vi
+    .spyOn(world.ports.messageSender, 'sendEmail')
+    .mockRejectedValue(new Error('SMTP is down'));
+  await Promise.allSettled(Array.from({ length: 6 }, () => api.requestSignInCode({ contact })));
+  sendEmail.mockRestore();
+
+  await api.requestSignInCode({ contact });
+  expect(world.listMessages(contact)).toHaveLength(1);
+});
+
 test('a repeat that arrives while the first send is failing fails too', async () => {
   const request = { id: randomUUID(), contact: `${randomUUID()}@example.com` };
   vi.spyOn(world.ports.messageSender, 'sendEmail').mockImplementation(async () => {

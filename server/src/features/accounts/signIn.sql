@@ -32,8 +32,12 @@ language sql stable security definer set search_path from current as $$
   select is_sent from sign_in_codes where contact_key = p_contact_key and request_id = p_request_id;
 $$;
 
+-- For a failed send. It is refunded to the contact's hourly limit, so that a few tries during an
+-- outage cause no lockout. It still counts toward the other limits.
 create function discard_sign_in_code(p_contact_key text, p_request_id uuid) returns void
 language sql security definer set search_path from current as $$
+  select pg_advisory_xact_lock(hashtext(p_contact_key));
+  update rate_limits set used_count = used_count - 1 where key = 'sign-in-hour:' || p_contact_key;
   delete from sign_in_codes where contact_key = p_contact_key and request_id = p_request_id;
 $$;
 
