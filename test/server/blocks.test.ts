@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { setUpWorld } from '../support/setUpWorld';
-import { waitUntil } from '../support/waitUntil';
+import { beginTransaction, waitForLockContention } from '../support/transactions';
 
 const world = await setUpWorld();
 
@@ -13,25 +12,6 @@ const getPerson = (user, other) => user.api.getPerson({ username: other.username
 const listBlockedUsers = async (user) => (await user.api.listBlockedUsers({})).items;
 const listFriendships = (user) =>
   world.query('select state from friendships where $1 in (user_a, user_b)', [user.id]);
-
-/** Runs `statement` as `user` in a transaction that stays open. Returns the function that commits it. */
-async function beginTransaction(user, statement, values) {
-  const client = new pg.Client({
-    connectionString: world.databaseUrl,
-    options: '-c search_path=app',
-  });
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin; set local role app_request');
-  await client.query(`select set_config('app.user_id', $1, true)`, [user.id]);
-  await client.query(statement, values);
-  return () => client.query('commit');
-}
-
-function waitForLockContention() {
-  const statement = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return waitUntil(async () => (await world.query(statement)).length > 0);
-}
 
 test('a repeated block is listed once, with no city, and to the blocker alone', async () => {
   const [blocker, blocked] = await world.createUsers(2);
@@ -127,11 +107,13 @@ test('blocking oneself is refused', async () => {
 test('an accept that arrives during a block is refused', async () => {
   const [requester, recipient] = await world.createUsers(2);
   await addFriend(requester, recipient);
-  const commitBlock = await beginTransaction(requester, 'select block_user($1)', [recipient.id]);
+  const transaction = await beginTransaction(world, requester, 'select block_user($1)', [
+    recipient.id,
+  ]);
 
   const acceptance = addFriend(recipient, requester).catch((error) => error);
-  await waitForLockContention();
-  await commitBlock();
+  await waitForLockContention(world);
+  await transaction.query('commit');
 
   expect(await acceptance).toMatchObject({ code: 'no_such_user' });
   expect(await listFriendships(requester)).toEqual([]);
@@ -143,13 +125,13 @@ test.each([
 ])('a block that arrives during %s undoes it', async (_, prepareUsers) => {
   const [blocker, blocked] = await world.createUsers(2);
   await prepareUsers(blocker, blocked);
-  const commitAddition = await beginTransaction(blocked, 'select add_friend($1)', [
+  const transaction = await beginTransaction(world, blocked, 'select add_friend($1)', [
     blocker.username,
   ]);
 
   const blocking = blockUser(blocker, blocked);
-  await waitForLockContention();
-  await commitAddition();
+  await waitForLockContention(world);
+  await transaction.query('commit');
   await blocking;
 
   expect(await listFriendships(blocker)).toEqual([]);

@@ -6,6 +6,7 @@ import { addCartItem, fetchPhotoStatus } from '../support/circles';
 import { createCheckedClient } from '../support/createCheckedClient';
 import { createMarkedUser, reportTarget, searchPhotoStore, searchTables } from '../support/privacy';
 import { setUpWorld } from '../support/setUpWorld';
+import { beginTransaction, waitForLockContention } from '../support/transactions';
 
 const world = await setUpWorld();
 const moderator = await world.createModerator();
@@ -105,6 +106,23 @@ test('a repeated deletion succeeds, at the same time and after the purge', async
   await world.waitForJobs();
 
   await expect(user.api.deleteAccount()).resolves.toBeUndefined();
+});
+
+test('a deletion does not deadlock with a message that notifies the user', async () => {
+  const [author, user] = await world.createUsers(2);
+  const circle = await world.insertCircle(author, [user]);
+  const transaction = await beginTransaction(world, author, `select rename_circle($1, 'Locked')`, [
+    circle.id,
+  ]);
+
+  const deletion = user.api.deleteAccount();
+  await waitForLockContention(world);
+  await transaction.query(`select send_message($1, gen_random_uuid(), 'Hi', null, false)`, [
+    circle.id,
+  ]);
+  await transaction.query('commit');
+
+  await expect(deletion).resolves.toBeUndefined();
 });
 
 test('an account that never signed up is erased', async () => {

@@ -46,14 +46,17 @@ end $$;
 create trigger delete_circle_invites after delete on friendships
 for each row execute function delete_invites_between_users();
 
+create function list_joined_or_invited_circle_ids(p_user_id uuid) returns uuid[] language sql stable
+return array(
+  select circle_id from circle_members where user_id = p_user_id
+  union
+  select circle_id from circle_invites where user_id = p_user_id
+  order by circle_id);
+
 create function remove_deleted_user_from_circles() returns trigger language plpgsql
 security definer set search_path from current as $$
 declare
-  circle_ids uuid[] := array(
-    select circle_id from circle_members where user_id = new.id
-    union
-    select circle_id from circle_invites where user_id = new.id
-    order by circle_id);
+  circle_ids uuid[] := list_joined_or_invited_circle_ids(new.id);
 begin
   perform lock_circle(circle_id) from unnest(circle_ids) circle_id;
   perform end_membership(circle_id, new.id) from unnest(circle_ids) circle_id;

@@ -1,11 +1,17 @@
 -- The steps of the `purge_deleted_data` job. Each call is one short transaction.
 
+-- Runs of the job can overlap, and their steps lock the same rows in different orders.
+create function lock_purge_step() returns void language sql as $$
+  select pg_advisory_xact_lock(hashtext('purge_deleted_data'));
+$$;
+
 -- Deletes one slice of the user's votes, which lowers the counts. Returns how many.
 create function purge_votes_of_user(p_user_id uuid) returns integer language plpgsql as $$
 declare
   slice_size constant integer := 250;
   ask_ids uuid[] := array(select ask_id from votes where voter_id = p_user_id limit slice_size);
 begin
+  perform lock_purge_step();
   perform from asks where id = any (ask_ids) order by id for no key update;
   delete from votes where voter_id = p_user_id and ask_id = any (ask_ids);
   return cardinality(ask_ids);
@@ -31,11 +37,13 @@ end $$;
 -- Does the bulk of the cascade ahead of `purge_asks`, which then holds its locks only briefly.
 -- The voters' points and accuracy are in their ledgers and balances, which stay as they are.
 create function detach_asks(p_ask_ids uuid[]) returns void language sql as $$
+  select lock_purge_step();
   update notifications set ask_id = null where ask_id = any (p_ask_ids);
   delete from votes where ask_id = any (p_ask_ids);
 $$;
 
 create function purge_asks(p_ask_ids uuid[]) returns void language sql as $$
+  select lock_purge_step();
   update photos set purge_after = now()
   where id in (select unnest(array[photo_a_id, photo_b_id]) from asks where id = any (p_ask_ids));
 
@@ -46,6 +54,7 @@ $$;
 -- Deletes a deleted user's remaining rows by cascade, unless one of their asks is still settling.
 create function purge_account(p_user_id uuid) returns void language plpgsql as $$
 begin
+  perform lock_purge_step();
   -- Waits for any request that was authenticated before the deletion and is still inserting rows.
   perform from users where id = p_user_id and status = 'deleted' for update;
   if not found or exists (select from list_dependent_ask_ids(p_user_id)) then
@@ -68,12 +77,16 @@ end $$;
 create function purge_unused_photos() returns integer language plpgsql as $$
 declare
   slice_size constant integer := 250;
+  photo_ids uuid[];
+  rejected_ids uuid[];
+begin
+  perform lock_purge_step();
   -- `lock_usable_photo` conflicts with this lock, so no photo is posted while it is being deleted.
-  photo_ids uuid[] := array(
+  photo_ids := array(
     select id from photos where purge_after <= now() and not is_photo_held(id)
     limit slice_size for update skip locked);
-  rejected_ids uuid[] := array(select id from photos where id = any (photo_ids) and state = 'rejected');
-begin
+  rejected_ids := array(select id from photos where id = any (photo_ids) and state = 'rejected');
+
   -- A rejected photo takes its removed asks along, and is due again once they are purged.
   update asks set deleted_at = now()
   where (photo_a_id = any (rejected_ids) or photo_b_id = any (rejected_ids)) and deleted_at is null;
