@@ -3,7 +3,7 @@ import { createApiError, type Access, type ErrorCode, type ErrorDetails } from '
 import { camelCase, mapKeys, memoize, retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
-import { isDeadlockError } from './isDeadlockError';
+import { hasSqlState, sqlStates } from './hasSqlState';
 import { isUnavailableError } from './isUnavailableError';
 
 export interface Session {
@@ -29,7 +29,7 @@ export interface Database {
   assertCapacity(): void;
   /**
    * Runs `callback` in one transaction under the request role, after checking the session.
-   * After a deadlock it runs again, so it must have no effect outside the database.
+   * After a conflict it runs again, so it must have no effect outside the database.
    */
   runRequest<Result>(
     session: Session | null,
@@ -45,7 +45,7 @@ export class DatabaseUnavailableError extends Error {
 
 /** The SQLSTATE of `raise_refusal`. */
 const refusalState = 'RF001';
-const deadlockRetryCount = 5;
+const conflictRetryCount = 5;
 
 const toFieldName = memoize(camelCase);
 /** A named statement is parsed and planned once per connection. */
@@ -95,9 +95,15 @@ function buildBeginStatement(session: Session | null, access: Access): string {
   return `${begin}; select authenticate_request(${literals.join(', ')})`;
 }
 
-/** PostgreSQL has rolled back the victim of a deadlock, so repeating `runTransaction` is safe. */
-function retryOnDeadlock<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
-  return retry(runTransaction, { retries: deadlockRetryCount, shouldRetry: isDeadlockError });
+/**
+ * Repeats a transaction that was rolled back because of a concurrent one. A foreign key fails where
+ * a row was deleted between a check and a write, and the repeated check then sees that it is gone.
+ */
+function retryOnConflict<Result>(runTransaction: () => Promise<Result>): Promise<Result> {
+  return retry(runTransaction, {
+    retries: conflictRetryCount,
+    shouldRetry: (error) => hasSqlState(error, sqlStates.deadlock, sqlStates.foreignKeyViolation),
+  });
 }
 
 async function runInTransaction<Result>(
@@ -128,12 +134,12 @@ export function createDatabase(pool: pg.Pool, maxWaitingCount = Infinity): Datab
   }
 
   return {
-    system: createQueries((config) => retryOnDeadlock(() => pool.query(config))),
+    system: createQueries((config) => retryOnConflict(() => pool.query(config))),
     assertCapacity,
     async runRequest(session, access, callback) {
       assertCapacity();
       const beginStatement = buildBeginStatement(session, access);
-      return retryOnDeadlock(() => runInTransaction(pool, beginStatement, callback));
+      return retryOnConflict(() => runInTransaction(pool, beginStatement, callback));
     },
   };
 }

@@ -6,7 +6,7 @@ import type pg from 'pg';
 import { limits } from '@pov/contract';
 import { serverDirectory } from '../paths';
 import { schemaName } from './connection';
-import { isDeadlockError } from './isDeadlockError';
+import { hasSqlState, sqlStates } from './hasSqlState';
 
 interface SqlFile {
   path: string;
@@ -69,6 +69,6 @@ export async function reloadDefinitions(client: pg.ClientBase): Promise<void> {
   if (await isLoaded(client, checksum)) return;
   await retry(() => loadFiles(client, files, checksum), {
     retries: deadlockRetryCount,
-    shouldRetry: isDeadlockError,
+    shouldRetry: (error) => hasSqlState(error, sqlStates.deadlock),
   });
 }

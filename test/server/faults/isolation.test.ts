@@ -43,6 +43,12 @@ async function beginTransaction(text, values) {
   return client;
 }
 
+async function waitUntilBlocking(client) {
+  const blockedQuery = 'select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))';
+  const { rows } = await client.query('select pg_backend_pid() as pid');
+  await waitUntil(async () => (await world.query(blockedQuery, [rows[0].pid])).length > 0);
+}
+
 const lockAskStatement = 'select from asks where id = $1 for no key update';
 
 /** The returned array gains each request's status as that request settles. */
@@ -187,14 +193,23 @@ test.each([
   const ask = await createLiveAsk(world, owner);
   const rival = await beginTransaction('select lock_balances(array[$1::uuid])', [user.id]);
   const request = sendRequest(ask);
-  const blockedQuery = 'select from pg_stat_activity where $1 = any (pg_blocking_pids(pid))';
-  const { rows } = await rival.query('select pg_backend_pid() as pid');
-  await waitUntil(async () => (await world.query(blockedQuery, [rows[0].pid])).length > 0);
+  await waitUntilBlocking(rival);
 
   // The victim is whoever waited first, unless this process stalled for the whole deadlock timeout.
   await Promise.allSettled([rival.query(lockAskStatement, [ask.id])]);
   await rival.end();
   await expect(request).resolves.toBeDefined();
+});
+
+test('an ask whose circle is deleted during the request is refused with 404', async () => {
+  const circle = await world.insertCircle(owner);
+  const rival = await beginTransaction('delete from circles where id = $1', [circle.id]);
+  const request = createLiveAsk(world, owner, { audience: 'circle', circleId: circle.id });
+  const statuses = collectStatuses([request]);
+  await waitUntilBlocking(rival);
+
+  await rival.query('commit');
+  await expect.poll(() => statuses).toEqual([404]);
 });
 
 test('a socket that stops reading is dropped', async () => {
