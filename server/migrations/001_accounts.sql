@@ -12,7 +12,7 @@ create table accounts (
 create table users (
   id uuid primary key references accounts on delete cascade,
   display_name text not null,
-  username text not null unique check (username = lower(username)),
+  username text not null check (username = lower(username)),
   birth_date date not null,
   time_zone text not null,
   city_id integer not null,
@@ -30,6 +30,9 @@ create table users (
   created_at timestamptz not null default now(),
   check ((quiet_start is null) = (quiet_end is null))
 );
+-- Partial, so that no foreign key can refer to it. Changing a username then takes no key lock on the
+-- row, which would deadlock an account's deletion with writes that refer to the user.
+create unique index on users (username) where username is not null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

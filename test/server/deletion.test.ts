@@ -125,6 +125,21 @@ test('a deletion does not deadlock with a message that notifies the user', async
   await expect(deletion).resolves.toBeUndefined();
 });
 
+test("a Pro request that commits after its Pro's deletion is refunded", async () => {
+  const [asker, pro] = await world.createUsers(2);
+  const ask = await world.createAsk(asker);
+  await world.query('update users set is_pro = true where id = $1', [pro.id]);
+  await world.query(`select add_points($1, 20, 'correct', gen_random_uuid())`, [asker.id]);
+  const spend = `select spend_points('pro', $1, p_pro_id => $2)`;
+  const transaction = await beginTransaction(world, asker, spend, [ask.id, pro.id]);
+
+  await pro.api.deleteAccount();
+  await transaction.query('commit');
+  await world.waitForJobs();
+
+  expect((await asker.api.getMe()).points).toBe(20);
+});
+
 test('an account that never signed up is erased', async () => {
   const account = await world.signIn();
   await account.api.deleteAccount();

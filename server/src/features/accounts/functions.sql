@@ -65,7 +65,7 @@ begin
   insert into users (id, display_name, username, birth_date, time_zone, city_id, city, country)
   values (account.id, p_display_name, p_username, p_birth_date, p_time_zone, p_city_id, p_city,
           coalesce(account.phone_country, p_city_country))
-  on conflict (username) do nothing;
+  on conflict (username) where username is not null do nothing;
   if not found then
     perform raise_refusal('username_taken');
   end if;

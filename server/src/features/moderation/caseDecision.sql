@@ -76,6 +76,9 @@ declare
   moderation_case moderation_cases;
 begin
   perform require_moderator();
+  -- The author comes first, as in their account's deletion and purge, which would otherwise deadlock.
+  perform from users where id = (select author_id from moderation_cases where id = p_case_id)
+  for no key update;
   select * into moderation_case from moderation_cases
   where id = p_case_id and author_id is distinct from current_user_id()
   for no key update;

@@ -43,7 +43,9 @@ begin
   update asks set state = 'removed', deleted_at = now()
   where id in (select list_dependent_ask_ids(own_id)) and deleted_at is null;
 
-  update users set status = 'deleted' where id = own_id;
+  update users set status = 'deleted', username = placeholder where id = own_id;
+  update accounts set contact = placeholder, contact_key = placeholder, is_moderator = false
+  where id = own_id;
   delete from sessions where account_id = own_id;
   delete from friendships where own_id in (user_a, user_b);
   delete from blocks where own_id in (blocker_id, blocked_id);
@@ -53,12 +55,6 @@ begin
   group by owner_id;
   perform publish_change('user_' || user_id, 'notifications')
   from notifications where actor_id = own_id group by user_id;
-
-  -- Changing a unique column blocks every insert that references the row. It comes after all other
-  -- locks, so that a request which holds one of them can finish.
-  update users set username = placeholder where id = own_id;
-  update accounts set contact = placeholder, contact_key = placeholder, is_moderator = false
-  where id = own_id;
 
   perform graphile_worker.add_job('purge_deleted_data', job_key => 'purge_deleted_data');
 end $$;

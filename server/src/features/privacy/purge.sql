@@ -61,8 +61,10 @@ begin
     return;
   end if;
 
-  -- Such a request may have created a circle.
+  -- Such a request may have created a circle, or have paid for this user's verdict.
   perform end_membership(id, p_user_id) from circles where owner_id = p_user_id order by id;
+  perform refund_pro_requests(
+    array(select id from pro_requests where pro_id = p_user_id and state = 'open'));
 
   -- An upload in progress gets an hour, or it could store its files after they were deleted.
   update photos set
