@@ -44,11 +44,18 @@ create index on asks (photo_a_id);
 create index on asks (photo_b_id) where photo_b_id is not null;
 create index on asks (ends_at) where state = 'live';
 
--- Feeds.
-create index on asks (live_position) where state = 'live';
-create index on asks (live_position) where state = 'live' and is_posted_by_teen;
-create index on asks (city_id, live_position) where state = 'live';
-create index on asks (owner_id, live_position) where state = 'live';
-create index on asks (boosted_until) where state = 'live' and boosted_until is not null;
+-- Each feed tab has its own index. None covers all live asks, so no plan walks those for a sparse tab.
+-- With `boosted_until` in the key, the search for boosted asks reads no other row of the table.
+create index asks_nearby_feed on asks (city_id, live_position, boosted_until)
+  where state = 'live' and audience in ('everyone', 'nearby');
+create index asks_friends_feed on asks (owner_id, live_position, boosted_until) where state = 'live';
+create index asks_circles_feed on asks (circle_id, live_position, boosted_until)
+  where state = 'live' and circle_id is not null;
+create index asks_everyone_feed on asks (live_position) where state = 'live' and audience = 'everyone';
+create index asks_everyone_feed_boosted on asks (live_position, boosted_until)
+  where state = 'live' and audience = 'everyone' and boosted_until is not null;
+-- For a viewer whose age group posts few of the asks.
+create index asks_everyone_feed_age_group on asks (is_posted_by_teen)
+  where state = 'live' and audience = 'everyone';
 
 alter table asks enable row level security;
