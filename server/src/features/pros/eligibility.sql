@@ -5,7 +5,7 @@ create function list_candidate_pros(p_ask asks) returns setof users language sql
   select pro.* from users pro, users asker
   where asker.id = p_ask.owner_id and pro.is_pro and pro.id <> asker.id
     and (
-      pro.id in (select list_friend_ids(p_ask.owner_id))
+      exists (select from list_friend_ids(p_ask.owner_id) friend_id where friend_id = pro.id)
       or (is_teen(pro.birth_date, pro.time_zone) = p_ask.is_posted_by_teen
         and is_teen(asker.birth_date, asker.time_zone) = p_ask.is_posted_by_teen))
     and (
@@ -41,12 +41,14 @@ begin
       select
         pro.id,
         pro.id in (select list_friend_ids(ask.owner_id)) as is_friend,
-        get_accuracy_percent(balances) as accuracy_percent
+        get_accuracy_percent(balances) as accuracy_percent,
+        decided_calls
       from list_candidate_pros(ask) pro join balances on balances.user_id = pro.id
       where not exists (select from pro_requests where ask_id = ask.id and pro_id = pro.id)
       order by is_friend desc, accuracy_percent desc nulls last, decided_calls desc, pro.id
       offset 0 -- Keeps the check below outside the sort, so that it stops at the limit.
     ) ranked
     where is_pro_eligible(id, ask)
+    order by is_friend desc, accuracy_percent desc nulls last, decided_calls desc, id
     limit max_option_count;
 end $$;

@@ -49,36 +49,81 @@ create trigger refund_pro_requests after update of state on asks
 for each row when (new.state in ('decided', 'removed'))
 execute function refund_requests_of_ask();
 
--- The trigger's argument names the column of `changed_rows` that holds a user's id. It runs once
--- per statement, so that all the balances are locked in one order.
-create function refund_requests_of_users() returns trigger
-language plpgsql security definer set search_path from current as $$
-declare
-  user_ids uuid[] := array(select to_jsonb(changed_rows) ->> tg_argv[0] from changed_rows);
+-- The triggers below run once per statement, so that all the balances are locked in one order. Each
+-- checks only the requests that its change can affect, since one Pro may have thousands.
+
+create function refund_unanswerable_requests(p_request_ids uuid[]) returns void
+language plpgsql as $$
 begin
   perform refund_pro_requests(array(
     select id from pro_requests
-    where state = 'open' and (pro_id = any (user_ids) or asker_id = any (user_ids))
-      and not is_request_answerable(pro_requests)));
+    where id = any (p_request_ids) and not is_request_answerable(pro_requests)));
+end $$;
+
+create function list_open_request_ids(p_user_ids uuid[]) returns uuid[] language sql stable
+return array(
+  select id from pro_requests
+  where state = 'open' and (pro_id = any (p_user_ids) or asker_id = any (p_user_ids)));
+
+create function refund_requests_of_changed_users() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform refund_unanswerable_requests(list_open_request_ids(array(
+    select id from (
+      select id, status, is_pro, birth_date, time_zone, city_id from new_users
+      except
+      select id, status, is_pro, birth_date, time_zone, city_id from old_users) changed_users)));
   return null;
 end $$;
 
 create trigger refund_pro_requests after update on users
-referencing new table as changed_rows
-for each statement execute function refund_requests_of_users('id');
+referencing old table as old_users new table as new_users
+for each statement execute function refund_requests_of_changed_users();
+
+-- The trigger's arguments name the two columns of `changed_rows` that hold the users' ids.
+create function refund_requests_between_users() returns trigger
+language plpgsql security definer set search_path from current as $$
+declare
+  user_ids uuid[] := array(
+    select to_jsonb(changed_rows) ->> column_name from changed_rows, unnest(tg_argv) column_name);
+begin
+  perform refund_unanswerable_requests(array(
+    select id from pro_requests
+    where state = 'open' and pro_id = any (user_ids) and asker_id = any (user_ids)));
+  return null;
+end $$;
 
 create trigger refund_pro_requests after insert on blocks
 referencing new table as changed_rows
-for each statement execute function refund_requests_of_users('blocker_id');
+for each statement execute function refund_requests_between_users('blocker_id', 'blocked_id');
 
 create trigger refund_pro_requests after delete on friendships
 referencing old table as changed_rows
-for each statement execute function refund_requests_of_users('user_a');
+for each statement execute function refund_requests_between_users('user_a', 'user_b');
+
+create function refund_requests_of_former_members() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform refund_unanswerable_requests(
+    list_open_request_ids(array(select user_id from former_members)));
+  return null;
+end $$;
 
 create trigger refund_pro_requests after delete on circle_members
-referencing old table as changed_rows
-for each statement execute function refund_requests_of_users('user_id');
+referencing old table as former_members
+for each statement execute function refund_requests_of_former_members();
+
+-- A report on a user blocks them, which the trigger on `blocks` covers.
+create function refund_requests_of_reported_asks() returns trigger
+language plpgsql security definer set search_path from current as $$
+begin
+  perform refund_unanswerable_requests(array(
+    select request.id
+    from new_reports join pro_requests request on ask_id = target_id and pro_id = reporter_id
+    where request.state = 'open'));
+  return null;
+end $$;
 
 create trigger refund_pro_requests after insert on reports
-referencing new table as changed_rows
-for each statement execute function refund_requests_of_users('reporter_id');
+referencing new table as new_reports
+for each statement execute function refund_requests_of_reported_asks();
