@@ -13,6 +13,11 @@ const listRequestIds = async (user, direction) =>
   listIds(await user.api.listFriendRequests({ direction }));
 const listNotifications = async (user) => (await user.api.listNotifications({})).items;
 
+async function listNotifiedIds(ask) {
+  const query = 'select user_id from notifications where ask_id = $1 order by user_id';
+  return (await world.query(query, [ask.id])).map((row) => row.user_id);
+}
+
 /** `user` is the requester of each. Returns the other users' ids. */
 async function insertFriendships(user, count, state = 'accepted') {
   const userIds = await world.insertUsers(count);
@@ -257,6 +262,26 @@ describe('asking friends first', () => {
     expect(await listNotifications(friend)).toMatchObject([
       { type: 'friend_ask', link: `/asks/${ask.id}`, body: expect.stringContaining(ask.question) },
     ]);
+  });
+
+  test('each of 450 friends is notified once', async () => {
+    const owner = await world.createUser();
+    const friendIds = await insertFriendships(owner, 450);
+
+    const ask = await world.createAsk(owner, { audience: 'friends' });
+    await world.waitForJobs();
+
+    expect(await listNotifiedIds(ask)).toEqual(friendIds.toSorted());
+  });
+
+  test('a repeat of the job notifies nobody again', async () => {
+    const owner = await world.createUser();
+    const friendIds = await insertFriendships(owner, 2);
+    const ask = await world.createAsk(owner, { audience: 'friends' });
+
+    await world.query('select notify_friends($1, $2)', [ask.id, friendIds]);
+
+    expect(await listNotifiedIds(ask)).toEqual(friendIds.toSorted());
   });
 
   test('an ask to everyone notifies no friend', async () => {

@@ -48,25 +48,28 @@ return lower(regexp_replace(normalize(p_name, nfd), '[\u0300-\u036f]', '', 'g'))
 create function list_friends(p_search text, p_cursor text, p_limit integer)
 returns table (profile json, sort_key text)
 language sql stable security definer set search_path from current as $$
-  select build_profile(friend), sort_key
+  select get_profile(id), sort_key
   from (
-    select users as friend, sort_key
-    from list_friend_ids(current_user_id()) friend_id
-    join users on users.id = friend_id
-    cross join concat(fold_name(display_name), ' @', username) search_text
-    cross join encode(convert_to(search_text, 'UTF8'), 'hex') sort_key
-    where strpos(search_text, fold_name(p_search)) > 0 and sort_key collate "C" > p_cursor
-    order by sort_key collate "C"
+    select id, sort_key
+    from (
+      select id, concat(fold_name(display_name), ' @', username) as search_text
+      from users where id = any (array(select * from list_friend_ids(current_user_id())))
+      offset 0 -- Folds each name once.
+    ) friend,
+      lateral (select encode(convert_to(search_text, 'UTF8'), 'hex') collate "C" as sort_key) encoded
+    where strpos(search_text, (select fold_name(p_search))) > 0 and sort_key > p_cursor
+    order by sort_key
     offset 0 -- Keeps the visibility check outside the sort, so that it runs for one page only.
   ) sorted_friends
-  where can_view_person((friend).id)
+  where can_view_person(id)
+  order by sort_key
   limit p_limit;
 $$;
 
 create function count_friends(p_user_id uuid) returns integer language sql stable as $$
   select count(*)::integer
-  from list_friend_ids(p_user_id) friend_id join users on users.id = friend_id
-  where status = 'active';
+  from users
+  where id = any (array(select * from list_friend_ids(p_user_id))) and status = 'active';
 $$;
 
 create function count_own_friends() returns integer
