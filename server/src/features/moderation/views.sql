@@ -86,4 +86,5 @@ select
   case_id, is_urgent_reason(reason_code) as is_urgent, case_number, source,
   username as reporter_username, subject, reason_code, note, reports.created_at
 from reports left join users on users.id = reporter_id and status <> 'deleted'
-where exists (select from moderation_items where moderation_items.id = case_id);
+-- A scalar subquery is one index probe. `exists` would become a join with every photo.
+where (select true from moderation_items where moderation_items.id = case_id limit 1);
