@@ -8,7 +8,7 @@ import {
 } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { memoize } from 'es-toolkit';
-import { atom, useAtom } from 'jotai';
+import { atom, useAtom, type PrimitiveAtom } from 'jotai';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useApiMutation } from '../../api/queries';
 import { Chip } from '../../ui/Chip';
@@ -28,15 +28,16 @@ const suggestedReasons: Record<Choice, string[]> = {
 };
 
 /** One atom per vote id, so that an unsent reason outlives a card that scrolls out of its list. */
-const getTypedTextAtom = memoize((_voteId: string) => atom<string | null>(null));
+const getTypedTextAtom = memoize<(voteId: string) => PrimitiveAtom<string | null>>(() =>
+  atom<string | null>(null),
+);
 
 interface ReasonBoxProps {
   vote: Vote;
   askerName: string;
-  onFocus?: () => void;
 }
 
-export function ReasonBox({ vote, askerName, onFocus }: ReasonBoxProps) {
+export function ReasonBox({ vote, askerName }: ReasonBoxProps) {
   const queryClient = useQueryClient();
   /** Null while the box shows the saved reason. */
   const [typedText, setTypedText] = useAtom(getTypedTextAtom(vote.id));
@@ -77,7 +78,6 @@ export function ReasonBox({ vote, askerName, onFocus }: ReasonBoxProps) {
         placeholder="Add a reason (optional)"
         value={text}
         onChangeText={setTypedText}
-        onFocus={onFocus}
         onSubmitEditing={() => sendReason(text)}
         enterKeyHint="send"
         characterLimit={limits.reasonLength}
@@ -103,7 +103,7 @@ export function ReasonBox({ vote, askerName, onFocus }: ReasonBoxProps) {
           ))}
         </Row>
       )}
-      <Text variant="caption" color="muted" aria-live="polite">
+      <Text variant="caption" color="muted" accessibilityLiveRegion="polite">
         {describeVisibility()}
       </Text>
     </Column>
