@@ -1,4 +1,4 @@
-import { createServer, redactError } from '@pov/server';
+import { createServer, listenBacklog, redactError } from '@pov/server';
 import closeWithGrace from 'close-with-grace';
 import { createPorts } from './createPorts';
 import { exitWithMessage } from './exitWithMessage';
@@ -32,7 +32,7 @@ async function startServer(): Promise<void> {
   for (const service of ['twilio', 'fcm', 'postHog'] as const) {
     if (!configuration[service]) server.log.warn({ service }, 'service is not configured');
   }
-  await server.listen(configuration.listen);
+  await server.listen({ ...configuration.listen, backlog: listenBacklog });
 }
 
 await startServer().catch((error: unknown) => {

@@ -3,5 +3,6 @@ export { parseDatabaseUrl } from './db/connection';
 export { migrateDatabase } from './db/migrateDatabase';
 export { setModeratorRole } from './db/setModeratorRole';
 export { redactError } from './http/redactError';
+export { listenBacklog } from './live/attachWebSocketServer';
 export * from './ports';
 export * from './settings';

@@ -9,6 +9,9 @@ declare module 'fastify' {
   }
 }
 
+/** For `listen`. Node's default of 511 overflows when all sockets reconnect after a restart. */
+export const listenBacklog = 4096;
+
 /** Upgrades bypass Fastify's router, which would retain a request and a reply for every socket. */
 export function attachWebSocketServer(
   server: FastifyInstance,
