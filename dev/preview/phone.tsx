@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { Appearance } from 'react-native';
 import { App } from '../../app/src/App';
 import { createPreviewDevice } from './device/createPreviewDevice';
 
@@ -14,6 +15,15 @@ new MutationObserver(() => {
       element.querySelector('[tabindex], input, textarea') !== null;
   }
 }).observe(container, { subtree: true, childList: true, attributeFilter: ['aria-hidden'] });
+
+// Chromium drops a media query's change event if `matches` is read between the change and the next
+// frame, which any render would do through `Appearance`. Only its own listener reads this query.
+const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
+function applyColorScheme(): void {
+  Appearance.setColorScheme(darkSchemeQuery.matches ? 'dark' : 'light');
+}
+darkSchemeQuery.addEventListener('change', applyColorScheme);
+applyColorScheme();
 
 createRoot(container).render(
   <App device={createPreviewDevice(phoneId)} serverUrl={location.origin} />,
