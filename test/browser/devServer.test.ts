@@ -6,9 +6,9 @@ import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { launchChromium } from '../../dev/scripts/launchChromium';
 import { buildDatabaseUrl, dropDatabase } from '../../dev/server/databases';
 import { waitUntil } from '../support/waitUntil';
-import { launchChromium } from './support/launchChromium';
 
 async function startDevProcess(databaseUrl) {
   const homeDirectory = await mkdtemp(join(tmpdir(), 'pov-home-'));
@@ -38,7 +38,6 @@ test('the dev command creates and seeds a database, and a demo account votes in 
   const page = await browser.newPage({ viewport: { width: 1400, height: 1000 } });
   page.setDefaultTimeout(120_000);
   await page.goto(previewUrl);
-  await page.getByLabel('Demo account on phone 1').selectOption('sam@example.com');
   const phone = page.frameLocator('[title="Phone 1"]');
   await phone.getByRole('button', { name: 'Love it' }).first().click();
 

@@ -1,21 +1,9 @@
-import { createApiClient } from '@pov/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { writeSession } from '../../../app/src/api/session';
 import { demoPeople } from '../../seed/demoPeople';
 import { sendLinkToPhone } from '../device/links';
-import { createStores } from '../device/storage';
 import { ConditionControls } from './ConditionControls';
-import { fetchSentMessages } from './sentMessages';
-
-/** Takes the same steps as a person: asks for a code, reads it and enters it. */
-async function signInPhone(phoneId: string, contact: string): Promise<void> {
-  const api = createApiClient({ serverUrl: location.origin });
-  await api.requestSignInCode({ contact });
-  const message = (await fetchSentMessages()).find(({ recipient }) => recipient === contact);
-  const session = await api.verifySignInCode({ contact, code: message?.code ?? '' });
-  await writeSession(createStores(phoneId), session);
-}
+import { signInPhone } from './signInPhone';
 
 function promptForLink(phoneId: string): void {
   const url = /\S+:\/\/\S+/.exec(prompt('Paste a shared link:') ?? '')?.[0];

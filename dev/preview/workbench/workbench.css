@@ -58,6 +58,16 @@ select {
 .workbench aside {
   width: 280px;
 }
+.steps {
+  display: grid;
+  gap: 6px;
+  margin: 8px 0 16px;
+  padding-left: 20px;
+}
+.steps li::marker {
+  color: var(--accent);
+  font-weight: 700;
+}
 .phone {
   display: grid;
   align-content: start;

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { afterAll, afterEach, expect } from 'vitest';
 import { previewViteConfig } from '../../../dev/preview/viteConfig';
+import { launchChromium } from '../../../dev/scripts/launchChromium';
 import { webApps } from '../../../dev/server/serveWebApps';
 import { setUpWorld } from '../../support/setUpWorld';
-import { launchChromium } from './launchChromium';
 
 async function serveBuiltWebApps(server) {
   const root = process.env.TEST_WEB_DIRECTORY;
