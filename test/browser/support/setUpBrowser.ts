@@ -6,6 +6,7 @@ import { previewViteConfig } from '../../../dev/preview/viteConfig';
 import { launchChromium } from '../../../dev/scripts/launchChromium';
 import { webApps } from '../../../dev/server/serveWebApps';
 import { setUpWorld } from '../../support/setUpWorld';
+import { storeSession } from './storeSession';
 
 async function serveBuiltWebApps(server) {
   const root = process.env.TEST_WEB_DIRECTORY;
@@ -19,15 +20,6 @@ async function serveBuiltWebApps(server) {
         server.get(path, routeOptions, (_, reply) => reply.type('text/html').send(html));
     }
   }
-}
-
-/** Runs in the page. Writes one entry where the preview's storage stand-in reads it. */
-function writeStorageEntry([databaseName, key, value]) {
-  return new Promise((resolve) => {
-    const request = indexedDB.open(databaseName);
-    request.onupgradeneeded = () => request.result.createObjectStore('entries').put(value, key);
-    request.onsuccess = () => resolve(request.result.close());
-  });
 }
 
 /** `setUpWorld` with Chromium. A test fails if one of its pages throws. */
@@ -59,10 +51,7 @@ export async function setUpBrowser(options = {}) {
       viewport: { width: 390, height: 800 },
       ...contextOptions,
     });
-    if (user) {
-      await page.evaluate(writeStorageEntry, ['keychain:1', 'secret', user.token]);
-      await page.evaluate(writeStorageEntry, ['storage:1', 'accountId', user.id]);
-    }
+    if (user) await storeSession(page, user);
     await page.goto('/phone');
     return page;
   }
