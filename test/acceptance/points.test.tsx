@@ -71,6 +71,7 @@ test('extending shows the new time left', async () => {
   const { asker, ask } = await createAsker(5);
   await openAsk(asker, ask);
   await pressButton('Extend, 5 points');
+  await pressButton('Extend for 5 points');
   expect(await screen.findByText('Live · 2 hours')).toBeOnTheScreen();
 });
 
@@ -84,10 +85,12 @@ test('extending again after a lost response charges once', async () => {
     return response;
   };
   await pressButton('Extend, 5 points');
+  await pressButton('Extend for 5 points');
   await screen.findByText(/^Can't connect/);
 
   network.interceptRequest = interceptRequest;
   await pressButton('Extend, 5 points');
+  await pressButton('Extend for 5 points');
 
   expect(await screen.findByText('One hour added. You have 5 points left.')).toBeOnTheScreen();
 });
@@ -96,6 +99,7 @@ test('a boosted ask shows how long its boost lasts instead of the button', async
   const { asker, ask } = await createAsker(10);
   await openAsk(asker, ask);
   await pressButton('Boost, 10 points');
+  await pressButton('Boost for 10 points');
   expect(await screen.findByLabelText(/^Boosted, (1 hour|59 min) left/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Boost/ })).toBeNull();
 });

@@ -13,6 +13,7 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import { useApiQuery } from '../../api/queries';
 import { useServerTime } from '../../api/useServerTime';
 import { useNavigation } from '../../navigation/navigation';
+import { useShowConfirmation } from '../../ui/dialogs';
 import { formatDuration } from '../../ui/durations';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -30,22 +31,46 @@ function canExtend({ liveAt, endsAt }: Ask): boolean {
   return totalMinutes + limits.extendMinutes <= durationMinutes['1mo'];
 }
 
-function ExtendTile({ ask }: { ask: Ask }) {
+const confirmations = {
+  extend: { title: 'Add an hour?', verb: 'Extend', effect: 'Keeps voting open for another hour.' },
+  boost: { title: 'Boost this ask?', verb: 'Boost', effect: 'Puts it first in feeds for an hour.' },
+};
+
+/** A spend cannot be undone, so it asks first. */
+function useConfirmedSpend(kind: keyof typeof confirmations, ask: Ask) {
+  const { points } = useCurrentUser();
+  const showConfirmation = useShowConfirmation();
   const { spendPoints, isSpending } = useSpend();
-  return (
-    <SpendTile
-      icon={ClockPlus}
-      title="Extend"
-      detail={formatCost('extend')}
-      hint="Keeps voting open for another hour"
-      isBusy={isSpending}
-      onPress={() => spendPoints({ kind: 'extend', askId: ask.id })}
-    />
-  );
+  const { title, verb, effect } = confirmations[kind];
+  const sendSpend = () => spendPoints({ kind, askId: ask.id });
+
+  function confirmSpend(): void {
+    // The server's refusal says how to earn the missing points.
+    if (points < getSpendCost(kind)) return sendSpend();
+    showConfirmation({
+      title,
+      message: `${effect} You have ${formatCount(points, 'point')}.`,
+      confirmLabel: `${verb} for ${formatCost(kind)}`,
+      onConfirm: sendSpend,
+    });
+  }
+
+  return {
+    title: verb,
+    detail: formatCost(kind),
+    hint: effect,
+    isBusy: isSpending,
+    onPress: confirmSpend,
+  };
+}
+
+function ExtendTile({ ask }: { ask: Ask }) {
+  const tileProps = useConfirmedSpend('extend', ask);
+  return <SpendTile icon={ClockPlus} {...tileProps} />;
 }
 
 function BoostTile({ ask }: { ask: Ask }) {
-  const { spendPoints, isSpending } = useSpend();
+  const tileProps = useConfirmedSpend('boost', ask);
   const nowMs = useServerTime(10_000);
   const remainingMs = ask.boostedUntil === null ? 0 : Date.parse(ask.boostedUntil) - nowMs;
   if (remainingMs > 0) {
@@ -53,16 +78,7 @@ function BoostTile({ ask }: { ask: Ask }) {
       <StatusTile icon={Rocket} title="Boosted" detail={`${formatDuration(remainingMs)} left`} />
     );
   }
-  return (
-    <SpendTile
-      icon={Rocket}
-      title="Boost"
-      detail={formatCost('boost')}
-      hint="Puts this ask first in feeds for an hour"
-      isBusy={isSpending}
-      onPress={() => spendPoints({ kind: 'boost', askId: ask.id })}
-    />
-  );
+  return <SpendTile icon={Rocket} {...tileProps} />;
 }
 
 /** What the owner can spend points on for this ask, each with its price. */
@@ -88,8 +104,7 @@ export function SpendTiles({ ask }: { ask: Ask }) {
         />
       </Row>
       <Text variant="caption" color="muted">
-        You have {formatCount(points, 'point')}.{showsExtend && ' Extend adds an hour.'}
-        {showsBoost && ' Boost puts your ask first in feeds for an hour.'}
+        You have {formatCount(points, 'point')}. Voting earns more.
       </Text>
     </Column>
   );
