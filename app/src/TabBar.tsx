@@ -40,15 +40,15 @@ function TabButton({ name, title, icon, unreadCount = 0 }: TabButtonProps) {
       onPress={() => (isActive ? setReselectionCount((count) => count + 1) : openScreen({ name }))}
       style={styles.tab}
     >
+      <Text variant="tiny" color={color}>
+        {title}
+      </Text>
       <View>
         <Icon source={icon} size={24} color={color} />
         <View style={styles.badge}>
           <Badge count={unreadCount} />
         </View>
       </View>
-      <Text variant="tiny" color={color}>
-        {title}
-      </Text>
     </Touchable>
   );
 }
@@ -103,7 +103,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  // Reversed, so that the title precedes the count as it does in the label.
+  tab: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center', gap: 2 },
   badge: { position: 'absolute', top: -5, left: 13, width: 40, alignItems: 'flex-start' },
   newAsk: {
     width: 56,

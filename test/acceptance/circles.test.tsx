@@ -151,7 +151,8 @@ test('the tab bar counts unread messages until the chat is opened', async () => 
   await sendMessage(friend, circleId, 'Two');
 
   await pressControl('tab', 'Circles, 2 unread');
-  await pressButton('June wedding, 2 unread, Maya: Two');
+  await screen.findByText('Maya: Two');
+  await pressButton('2 unread');
   await screen.findByText('New messages');
   await waitUntil(async () => (await owner.api.listChats()).items[0].unreadCount === 0);
   await pressButton('Back');

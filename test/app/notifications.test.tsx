@@ -56,13 +56,14 @@ test('the unread mark lasts for the visit that reads the notification', async ()
   await launchApp({ user });
   await pressControl('tab', 'Alerts, 1 unread');
   await screen.findByLabelText('Alerts');
-  await pressButton(/^New, Priya chose Yes/);
+  await pressButton(/^New · /);
   await pressButton('Back');
-  await screen.findByLabelText(/^New, Priya chose Yes/);
+  await screen.findByText(/^New · /);
 
   await pressControl('tab', 'Feed');
   await pressControl('tab', 'Alerts');
-  expect(await screen.findByLabelText(/^Priya chose Yes/)).toBeOnTheScreen();
+  await screen.findByText('Priya chose Yes');
+  await waitFor(() => expect(screen.queryByText(/^New · /)).toBeNull());
 });
 
 test('a notification about a deleted ask says that it is gone', async () => {

@@ -11,6 +11,8 @@ import { createStyles, spacing } from '../ui/theme';
 import { useScreenReaderFocus } from '../ui/useScreenReaderFocus';
 import { useIsFocused, useNavigation } from './navigation';
 
+const maxTitleScale = 1.3;
+
 interface ScreenProps {
   title: string;
   /** Follows the title, in smaller type. */
@@ -63,12 +65,16 @@ export function Screen({
           role="heading"
           variant={hasLargeTitle ? 'title' : 'strong'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxTitleScale}
           style={layoutStyles.fill}
         >
           {title}
           {subtitle !== undefined && (
-            <Text variant="caption" color="muted">{` · ${subtitle}`}</Text>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={maxTitleScale}
+            >{` · ${subtitle}`}</Text>
           )}
         </Text>
         {actions}

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { layoutStyles } from './layout';
 import { Text } from './Text';
-import { createStyles, radii, spacing, useColors } from './theme';
+import { createStyles, spacing, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const textColors = {
@@ -57,7 +57,8 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill at one line of text. A larger radius would cut into a label that wraps.
+    borderRadius: 30,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

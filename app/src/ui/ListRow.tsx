@@ -4,7 +4,7 @@ import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { overlayColors, spacing, useColors, type ColorName } from './theme';
-import { Touchable, type TouchableProps } from './Touchable';
+import { TouchableRow, type TouchableProps } from './Touchable';
 
 interface RowContentProps {
   label: string;
@@ -31,6 +31,7 @@ function RowContent({ label, detail, icon, color }: RowContentProps) {
 
 /** A row of a menu. It shows a chevron unless it acts at once. */
 export function ListRow({
+  label,
   detail,
   icon,
   color,
@@ -38,10 +39,10 @@ export function ListRow({
   ...props
 }: RowContentProps & TouchableProps & { isAction?: boolean }) {
   return (
-    <Touchable accessibilityHint={detail} style={styles.row} {...props}>
-      <RowContent label={props.label} detail={detail} icon={icon} color={color} />
+    <TouchableRow style={styles.row} {...props}>
+      <RowContent label={label} detail={detail} icon={icon} color={color} />
       {!isAction && <Icon source={ChevronRight} size={18} color="muted" />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
@@ -75,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 48,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
   },
 });

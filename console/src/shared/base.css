@@ -11,7 +11,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.45 system-ui,
+    1rem/1.45 -apple-system,
+    BlinkMacSystemFont,
+    Inter,
+    system-ui,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -24,8 +24,10 @@ export async function choosePhoto(page, buffer, openDialog) {
 }
 
 export async function listAccessibilityViolations(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    globalThis.axe.run({ resultTypes: ['violations'] }),
+  );
   return violations.map(({ id, nodes }) => ({
     id,
     elements: nodes.map(({ html }) => html.slice(0, 200)),

@@ -8,6 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TouchableRow } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 export function ProMark() {
   return (
@@ -20,11 +21,38 @@ export function ProMark() {
   );
 }
 
+interface PersonSummaryProps {
+  person: Pick<Profile, 'id' | 'displayName'> & { isPro?: boolean };
+  /** The second line. */
+  detail: string;
+}
+
+/** A person's avatar and name. It fills the row that holds it. */
+export function PersonSummary({ person, detail }: PersonSummaryProps) {
+  const lineCount = useHasLargeText() ? 2 : 1;
+  return (
+    <Row fills style={styles.summary}>
+      <Avatar id={person.id} name={person.displayName} />
+      <Column fills>
+        <Row gap="xs">
+          <Text variant="strong" numberOfLines={1} style={layoutStyles.shrink}>
+            {person.displayName}
+          </Text>
+          {person.isPro && <ProMark />}
+        </Row>
+        <Text variant="caption" color="muted" numberOfLines={lineCount}>
+          {detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
 interface PersonRowProps {
   person: Profile;
   /** The second line. Defaults to the username and city. */
   detail?: string;
-  /** Controls at the right. */
+  /** Controls at the right. They move below the name when they would crowd it out. */
   children?: ReactNode;
 }
 
@@ -35,30 +63,24 @@ export function PersonRow({
   children,
 }: PersonRowProps) {
   const { openScreen } = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="xs">
+    <Row wraps={hasLargeText} gap="xs">
       <TouchableRow
         onPress={() => openScreen({ name: 'user', username: person.username })}
-        style={styles.person}
+        style={[layoutStyles.row, hasLargeText ? styles.wideSummary : layoutStyles.fill]}
       >
-        <Avatar id={person.id} name={person.displayName} />
-        <Column fills>
-          <Row gap="xs">
-            <Text variant="strong" numberOfLines={1} style={layoutStyles.shrink}>
-              {person.displayName}
-            </Text>
-            {person.isPro && <ProMark />}
-          </Row>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {detail}
-          </Text>
-        </Column>
+        <PersonSummary person={person} detail={detail} />
       </TouchableRow>
-      {children}
+      <Row gap="xs" style={styles.controls}>
+        {children}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { gap: 10 },
+  wideSummary: { flexGrow: 1, flexBasis: 220 },
+  controls: { marginLeft: 'auto' },
 });

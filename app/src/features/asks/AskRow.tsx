@@ -38,7 +38,7 @@ export function AskRow({ listedAsk }: { listedAsk: Ask }) {
         <Row gap="md">
           <ServerPhoto photoUrl={ask.photoAUrl} style={styles.thumbnail} />
           <Column fills gap="xs" style={styles.text}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={3}>
               {ask.question}
             </Text>
             <Text variant="caption" color="muted">

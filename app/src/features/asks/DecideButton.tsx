@@ -2,8 +2,8 @@ import { choicesByKind, decisionLabels, type Ask, type Choice } from '@pov/contr
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { useShowConfirmation } from '../../ui/dialogs';
-import { layoutStyles, Row } from '../../ui/layout';
 import { useSheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { storeAsk } from './askCache';
@@ -31,17 +31,16 @@ export function DecideButton({ ask }: { ask: Ask }) {
       'What did you decide?',
       <>
         <Text color="muted">{ask.question}</Text>
-        <Row gap="sm">
+        <ButtonRow>
           {choicesByKind[ask.kind].map((choice) => (
             <Button
               key={choice}
               variant="secondary"
               label={decisionLabels[choice]}
               onPress={() => confirmDecision(choice)}
-              style={layoutStyles.fill}
             />
           ))}
-        </Row>
+        </ButtonRow>
       </>,
     );
   }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { computeSplit } from '../votes/computeSplit';
 import { SplitBars } from '../votes/SplitBars';
 import { AskPhotos } from './AskPhotos';
@@ -16,6 +17,8 @@ const leadLabels: Record<Choice, string> = {
   a: 'pick A',
   b: 'pick B',
 };
+
+const maxShortQuestionLength = 50;
 
 function Headline({ ask }: { ask: Ask }) {
   const [first, second] = computeSplit(ask);
@@ -69,6 +72,9 @@ function StateNotice({ ask }: { ask: Ask }) {
 }
 
 export function OwnAskSummary({ ask }: { ask: Ask }) {
+  const hasLargeText = useHasLargeText();
+  const fitsBesidePhoto =
+    ask.kind === 'single' && ask.question.length <= maxShortQuestionLength && !hasLargeText;
   const question = (
     <Text role="heading" variant="heading">
       {ask.question}
@@ -76,7 +82,7 @@ export function OwnAskSummary({ ask }: { ask: Ask }) {
   );
   return (
     <Column gap="md">
-      {ask.kind === 'single' ? (
+      {fitsBesidePhoto ? (
         <Row gap="md">
           <View style={styles.thumbnail}>
             <AskPhotos ask={ask} height={180} />

@@ -2,13 +2,12 @@ import type { BlockedUser } from '@pov/contract';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useApiMutation, useApiPages } from '../../api/queries';
 import { Screen } from '../../navigation/Screen';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { useShowConfirmation } from '../../ui/dialogs';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
-import { Text } from '../../ui/Text';
+import { PersonSummary } from '../accounts/PersonRow';
 
 function BlockedUserRow({ user }: { user: BlockedUser }) {
   const showConfirmation = useShowConfirmation();
@@ -26,15 +25,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
 
   return (
     <Row gap="sm">
-      <Avatar id={user.id} name={user.displayName} />
-      <Column fills>
-        <Text variant="strong" numberOfLines={1}>
-          {user.displayName}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          @{user.username}
-        </Text>
-      </Column>
+      <PersonSummary person={user} detail={`@${user.username}`} />
       <Button
         isCompact
         variant="secondary"

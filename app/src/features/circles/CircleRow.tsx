@@ -1,5 +1,6 @@
 import { formatCount } from '@pov/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import { View } from 'react-native';
 import { useServerTime } from '../../api/useServerTime';
 import { useNavigation } from '../../navigation/navigation';
 import { Avatar } from '../../ui/Avatar';
@@ -7,7 +8,8 @@ import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { Card, Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { TouchableRow } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useCurrentUserId } from '../accounts/currentUser';
 import { formatLastActivity } from '../chat/messageTimes';
 import type { ListedCircle } from './useCircleList';
@@ -20,21 +22,13 @@ function describeCircle({ circle, chat }: ListedCircle, userId: string | undefin
 
 export function CircleRow({ circle, chat }: ListedCircle) {
   const { openScreen } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const nowMs = useServerTime(60_000);
   const detail = describeCircle({ circle, chat }, useCurrentUserId());
   const unreadCount = chat?.unreadCount ?? 0;
-  const spokenParts = [
-    circle.name,
-    unreadCount > 0 && `${unreadCount} unread`,
-    circle.isMuted && 'muted',
-    detail,
-  ];
 
   return (
-    <Touchable
-      label={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => openScreen({ name: 'circle', circleId: circle.id })}
-    >
+    <TouchableRow onPress={() => openScreen({ name: 'circle', circleId: circle.id })}>
       <Card gap="md" style={layoutStyles.row}>
         <Avatar id={circle.id} name={circle.name} size={52} />
         <Column fills gap="xs">
@@ -42,7 +36,7 @@ export function CircleRow({ circle, chat }: ListedCircle) {
             <Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>
               {circle.name}
             </Text>
-            {chat?.lastMessage && (
+            {chat?.lastMessage && !hasLargeText && (
               <Text variant="caption" color={unreadCount > 0 ? 'accent' : 'muted'}>
                 {formatLastActivity(chat.lastMessage.createdAt, nowMs)}
               </Text>
@@ -57,11 +51,19 @@ export function CircleRow({ circle, chat }: ListedCircle) {
             >
               {detail}
             </Text>
-            {circle.isMuted && <Icon source={BellOff} size={16} color="muted" />}
-            <Badge count={unreadCount} />
+            {circle.isMuted && (
+              <View role="img" aria-label="Muted">
+                <Icon source={BellOff} size={16} color="muted" />
+              </View>
+            )}
+            {unreadCount > 0 && (
+              <View role="img" aria-label={`${unreadCount} unread`}>
+                <Badge count={unreadCount} />
+              </View>
+            )}
           </Row>
         </Column>
       </Card>
-    </Touchable>
+    </TouchableRow>
   );
 }

@@ -1,17 +1,12 @@
-import { limits, type Profile } from '@pov/contract';
-import { keepPreviousData } from '@tanstack/react-query';
+import type { Profile } from '@pov/contract';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState, type ReactElement } from 'react';
-import { useApiPages } from '../../api/queries';
+import type { ReactElement } from 'react';
 import { useNavigation } from '../../navigation/navigation';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
-import { TextField } from '../../ui/TextField';
-
-/** A shorter list fits on the screen and needs no search field. */
-const minSearchableCount = 9;
+import { useFriendSearch } from '../friends/useFriendSearch';
 
 function NoFriendsState() {
   const { openScreen } = useNavigation();
@@ -32,14 +27,7 @@ interface FriendPickerProps {
 
 /** The user's friends as a searchable list. */
 export function FriendPicker({ header, renderFriend }: FriendPickerProps) {
-  const [searchText, setSearchText] = useState('');
-  const query = useApiPages(
-    'listFriends',
-    { q: searchText },
-    { placeholderData: keepPreviousData },
-  );
-  const isSearching = searchText !== '' || query.isPlaceholderData;
-  const isLongList = (query.data?.pages[0]?.items.length ?? 0) >= minSearchableCount;
+  const { query, isSearching, searchField } = useFriendSearch();
 
   return (
     <PagedList
@@ -55,17 +43,7 @@ export function FriendPicker({ header, renderFriend }: FriendPickerProps) {
       header={
         <Column gap="md">
           {header}
-          {(isSearching || isLongList) && (
-            <TextField
-              hidesLabel
-              label="Search friends"
-              placeholder="Search friends"
-              autoCorrect={false}
-              maxLength={limits.displayNameLength}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          )}
+          {searchField}
         </Column>
       }
     />

@@ -3,7 +3,8 @@ import { useApiMutation } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { Card, Column, layoutStyles, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { AdultStrangersNotice } from './AdultStrangersNotice';
 
@@ -28,7 +29,7 @@ export function InvitationCard({ invitation }: { invitation: CircleInvitation })
         </Column>
       </Row>
       {invitation.hasAdultStrangers && <AdultStrangersNotice />}
-      <Row gap="sm">
+      <ButtonRow>
         <Button
           label="Decline"
           variant="secondary"
@@ -36,7 +37,6 @@ export function InvitationCard({ invitation }: { invitation: CircleInvitation })
           isBusy={declining.isPending}
           disabled={joining.isPending}
           onPress={() => declining.mutate({ circleId })}
-          style={layoutStyles.fill}
         />
         <Button
           label="Join"
@@ -44,9 +44,8 @@ export function InvitationCard({ invitation }: { invitation: CircleInvitation })
           isBusy={joining.isPending}
           disabled={declining.isPending}
           onPress={() => joining.mutate({ circleId })}
-          style={layoutStyles.fill}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

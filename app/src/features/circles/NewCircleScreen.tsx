@@ -11,7 +11,6 @@ import { invalidateResource } from '../../api/queries';
 import { useDevice } from '../../device/DeviceContext';
 import { useNavigation } from '../../navigation/navigation';
 import { Screen } from '../../navigation/Screen';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Icon } from '../../ui/Icon';
@@ -19,7 +18,8 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
-import { Touchable } from '../../ui/Touchable';
+import { TouchableRow } from '../../ui/Touchable';
+import { PersonSummary } from '../accounts/PersonRow';
 import { FriendPicker } from './FriendPicker';
 
 /** Outlives the screen, so that closing it loses nothing. */
@@ -32,29 +32,17 @@ interface FriendCheckboxProps {
 }
 
 function FriendCheckbox({ friend, isChecked, onToggle }: FriendCheckboxProps) {
-  const { id, displayName, username } = friend;
   return (
-    <Touchable
-      role="checkbox"
-      label={`${displayName} @${username}`}
-      aria-checked={isChecked}
-      onPress={onToggle}
-    >
+    <TouchableRow role="checkbox" aria-checked={isChecked} onPress={onToggle}>
       <Row gap="md">
-        <Avatar id={id} name={displayName} />
-        <Column fills>
-          <Text variant="strong">{displayName}</Text>
-          <Text variant="caption" color="muted">
-            @{username}
-          </Text>
-        </Column>
+        <PersonSummary person={friend} detail={`@${friend.username}`} />
         <Icon
           source={isChecked ? CircleCheck : Circle}
           color={isChecked ? 'accent' : 'muted'}
           size={26}
         />
       </Row>
-    </Touchable>
+    </TouchableRow>
   );
 }
 

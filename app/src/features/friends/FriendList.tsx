@@ -1,32 +1,19 @@
-import { formatCount, limits } from '@pov/contract';
-import { keepPreviousData } from '@tanstack/react-query';
 import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
-import { useApiPages } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Card, Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
-import { TextField } from '../../ui/TextField';
 import { useCurrentUser } from '../accounts/currentUser';
 import { PersonRow } from '../accounts/PersonRow';
+import { useFriendSearch } from './useFriendSearch';
 
-/** A shorter list fits on the screen, and needs no search field. */
-const minSearchableCount = 6;
-
-export function FriendList({ friendCount }: { friendCount: number }) {
+export function FriendList() {
   const { username, isTeen } = useCurrentUser();
   const { openScreen } = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const query = useApiPages(
-    'listFriends',
-    { q: searchText },
-    { placeholderData: keepPreviousData },
-  );
-  const isSearching = searchText !== '';
+  const { query, isSearching, searchField } = useFriendSearch();
 
   const header = (
     <Column gap="md">
@@ -38,20 +25,7 @@ export function FriendList({ friendCount }: { friendCount: number }) {
           onPress={() => openScreen({ name: 'contactMatching' })}
         />
       </Card>
-      {(friendCount >= minSearchableCount || isSearching) && (
-        <TextField
-          hidesLabel
-          label="Search friends"
-          placeholder={`Search ${formatCount(friendCount, 'friend')}`}
-          value={searchText}
-          onChangeText={setSearchText}
-          maxLength={limits.displayNameLength}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          clearButtonMode="while-editing"
-        />
-      )}
+      {searchField}
     </Column>
   );
   const empty = isSearching ? (

@@ -22,7 +22,7 @@ function formatRequestsTitle(count: number): string {
 export function FriendsScreen() {
   const [activeTab, setActiveTab] = useState<FriendsTab>('friends');
   const shareProfile = useShareProfile();
-  const { friendCount = 0, incomingCount = 0 } = useApiQuery('countFriends', undefined).data ?? {};
+  const { incomingCount = 0 } = useApiQuery('countFriends', undefined).data ?? {};
 
   return (
     <Screen
@@ -38,13 +38,7 @@ export function FriendsScreen() {
         ]}
         activeKey={activeTab}
         onChange={setActiveTab}
-        renderTab={(tab) =>
-          tab === 'friends' ? (
-            <FriendList friendCount={friendCount} />
-          ) : (
-            <RequestList direction={tab} />
-          )
-        }
+        renderTab={(tab) => (tab === 'friends' ? <FriendList /> : <RequestList direction={tab} />)}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { Person } from '@pov/contract';
 import Share from 'lucide-react-native/icons/share';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { Button } from '../../ui/Button';
-import { layoutStyles, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { useAddFriend, useRemoveFriend } from './friendMutations';
 import { useShareProfile } from './useShareProfile';
 
@@ -29,10 +29,10 @@ export function ProfileActions({ person }: { person: Person }) {
       return <Button variant="secondary" label="Cancel request" {...removalProps} />;
     case 'incoming':
       return (
-        <Row gap="sm">
-          <Button variant="secondary" label="Decline" style={layoutStyles.fill} {...removalProps} />
-          <Button label="Accept" style={layoutStyles.fill} {...additionProps} />
-        </Row>
+        <ButtonRow>
+          <Button variant="secondary" label="Decline" {...removalProps} />
+          <Button label="Accept" {...additionProps} />
+        </ButtonRow>
       );
     case 'self':
       return <Button icon={Share} label="Share my profile" onPress={shareProfile} />;

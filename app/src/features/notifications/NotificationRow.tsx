@@ -16,7 +16,7 @@ import { IconAvatar } from '../../ui/IconAvatar';
 import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { TouchableRow } from '../../ui/Touchable';
 import { useOpenSubject } from './useOpenSubject';
 
 /** By type, for notifications that have no actor. */
@@ -43,10 +43,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const timeAgo = formatTimeAgo(useServerTime(60_000) - Date.parse(createdAt));
 
   return (
-    <Touchable
-      label={[isNew && 'New', title, body, timeAgo].filter(Boolean).join(', ')}
-      onPress={() => openSubject(notification)}
-    >
+    <TouchableRow onPress={() => openSubject(notification)}>
       <Card gap="md" style={styles.card}>
         {actor ? (
           <Avatar id={actor.id} name={actor.displayName} />
@@ -57,12 +54,12 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
           <Text variant="strong">{title}</Text>
           {body !== '' && <Text style={styles.body}>{body}</Text>}
           <Text variant="caption" color={isNew ? 'accent' : 'muted'}>
-            {timeAgo}
+            {isNew ? `New · ${timeAgo}` : timeAgo}
           </Text>
         </Column>
         <View style={[styles.mark, isNew && styles.newMark]} />
       </Card>
-    </Touchable>
+    </TouchableRow>
   );
 }
 

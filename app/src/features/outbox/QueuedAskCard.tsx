@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { Button } from '../../ui/Button';
-import { Card, layoutStyles, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { EntryStatus } from './EntryStatus';
 import type { OutboxEntry, QueuedAsk } from './outboxItems';
@@ -30,7 +31,6 @@ export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCard
   // Any response puts the app online, which resumes the queue.
   const probing = useMutation({ mutationFn: () => api.getHealth(undefined) });
 
-  const buttonProps = { isCompact: true, style: layoutStyles.fill };
   return (
     <Card gap="md" role="article" aria-label={ask.question}>
       <Text variant="heading">{ask.question}</Text>
@@ -44,21 +44,21 @@ export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCard
           onPress={() => posting.mutate()}
         />
       )}
-      <Row gap="sm">
-        <Button {...buttonProps} variant="secondary" label="Discard" onPress={confirmDiscard} />
+      <ButtonRow>
+        <Button isCompact variant="secondary" label="Discard" onPress={confirmDiscard} />
         {entry.failure && (
-          <Button {...buttonProps} variant="secondary" label="Edit" onPress={() => editAsk(ask)} />
+          <Button isCompact variant="secondary" label="Edit" onPress={() => editAsk(ask)} />
         )}
         {entry.status === 'waiting' && (
           <Button
-            {...buttonProps}
+            isCompact
             variant="secondary"
             label="Retry now"
             isBusy={probing.isPending}
             onPress={() => probing.mutate()}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

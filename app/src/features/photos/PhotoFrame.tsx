@@ -1,5 +1,7 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles, overlayColors, radii, spacing } from '../../ui/theme';
 
@@ -26,6 +28,11 @@ export function PhotoFrame({
   const styles = useStyles();
   return (
     <View style={[styles.frame, style]}>
+      {uri === undefined && (
+        <View style={styles.loadingIcon}>
+          <Icon source={ImageIcon} size={26} color="muted" />
+        </View>
+      )}
       {uri !== undefined && (
         <>
           {!hidesBackdrop && (
@@ -54,6 +61,7 @@ export function PhotoFrame({
 
 const useStyles = createStyles((colors) => ({
   frame: { overflow: 'hidden', borderRadius: radii.photo, backgroundColor: colors.line },
+  loadingIcon: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   // Enlarged, since a blur fades towards its edges.
   backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.15 }] },
   badge: {

@@ -5,8 +5,8 @@ import { useNavigation } from '../../navigation/navigation';
 import type { RouteParams } from '../../navigation/routes';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { useShowConfirmation } from '../../ui/dialogs';
-import { layoutStyles, Row } from '../../ui/layout';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
@@ -63,7 +63,7 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
   }
 
   const footer = (
-    <Row gap="sm">
+    <ButtonRow>
       <Button
         variant="secondary"
         label="Decline"
@@ -74,9 +74,8 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
         label="Send verdict"
         isBusy={answering.isPending}
         onPress={() => sendAnswer(request)}
-        style={layoutStyles.fill}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (

@@ -1,14 +1,14 @@
 import type { User } from '@pov/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Card, layoutStyles, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { createStyles, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { describeProProgress } from './describeProProgress';
 
 export function ProProgress({ user, hasUpheldReport }: { user: User; hasUpheldReport: boolean }) {
-  const styles = useStyles();
   const { title, detail, fraction } = describeProProgress(user, hasUpheldReport);
   return (
     <Card gap="sm" style={styles.card}>
@@ -19,17 +19,7 @@ export function ProProgress({ user, hasUpheldReport }: { user: User; hasUpheldRe
         </Text>
       </Row>
       {fraction !== null && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Progress toward Pro"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={Math.floor(100 * fraction)}
-          style={styles.track}
-        >
-          <View style={[styles.progress, { width: `${100 * fraction}%` }]} />
-        </View>
+        <ProgressBar label="Progress toward Pro" percent={Math.floor(100 * fraction)} />
       )}
       <Text variant="caption" color="muted">
         {detail}
@@ -38,8 +28,4 @@ export function ProProgress({ user, hasUpheldReport }: { user: User; hasUpheldRe
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  card: { padding: spacing.lg },
-  track: { borderRadius: radii.pill, backgroundColor: colors.line, overflow: 'hidden' },
-  progress: { height: 8, borderRadius: radii.pill, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ card: { padding: spacing.lg } });

@@ -1,11 +1,9 @@
 import { formatCount, voteLabels, type Ask, type Choice } from '@pov/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Animated, StyleSheet } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
-import { useAnimatedTarget } from '../../ui/motion';
+import { ResultBar } from '../../ui/ResultBar';
 import { Text } from '../../ui/Text';
-import { createStyles, radii, spacing } from '../../ui/theme';
 import { computeSplit, type Share } from './computeSplit';
 
 interface SplitBarProps {
@@ -15,22 +13,17 @@ interface SplitBarProps {
 }
 
 function SplitBar({ share: { choice, count, percent }, isMarked, isAccented }: SplitBarProps) {
-  const styles = useStyles();
-  const scaleX = useAnimatedTarget((percent ?? 0) / 100);
   const countText = formatCount(count, 'vote');
   const percentText = percent === null ? null : `${percent}%`;
   const spokenParts = [countText, percentText, isMarked && 'your choice'].filter(Boolean);
   return (
-    <Row
-      wraps
+    <ResultBar
       accessible
       role="group"
       aria-label={`${voteLabels[choice]}: ${spokenParts.join(', ')}`}
-      style={styles.bar}
+      fraction={(percent ?? 0) / 100}
+      isAccented={isAccented}
     >
-      <Animated.View
-        style={[styles.fill, isAccented && styles.accentedFill, { transform: [{ scaleX }] }]}
-      />
       <Row gap="sm">
         <Text variant="strong">{voteLabels[choice]}</Text>
         {isMarked && <Icon source={CircleCheck} size={16} />}
@@ -39,7 +32,7 @@ function SplitBar({ share: { choice, count, percent }, isMarked, isAccented }: S
         <Text variant="caption">{countText}</Text>
         {percentText !== null && <Text variant="strong">{percentText}</Text>}
       </Row>
-    </Row>
+    </ResultBar>
   );
 }
 
@@ -58,19 +51,3 @@ export function SplitBars({ ask, markedChoice }: { ask: Ask; markedChoice: Choic
     </Column>
   );
 }
-
-const useStyles = createStyles((colors) => ({
-  bar: {
-    justifyContent: 'space-between',
-    alignContent: 'center',
-    minHeight: 44,
-    overflow: 'hidden',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.line,
-  },
-  fill: { ...StyleSheet.absoluteFill, transformOrigin: 'left', backgroundColor: colors.line },
-  accentedFill: { backgroundColor: colors.softAccent },
-}));

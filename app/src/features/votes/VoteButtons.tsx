@@ -3,9 +3,11 @@ import { noop } from 'es-toolkit';
 import { atom, useSetAtom } from 'jotai';
 import Heart from 'lucide-react-native/icons/heart';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { Button } from '../../ui/Button';
-import { layoutStyles, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { spacing } from '../../ui/theme';
 import type { Outbox } from '../outbox/openOutbox';
 import { useOutbox } from '../outbox/useOutbox';
 
@@ -37,7 +39,7 @@ export function VoteButtons({ ask }: { ask: Ask }) {
 
   function buildButtonProps(choice: Choice) {
     return {
-      style: layoutStyles.fill,
+      style: styles.button,
       onPress: () => {
         setVoteTapCount((count) => count + 1);
         enqueueVote(outbox, ask, { id: createId(), choice });
@@ -46,14 +48,17 @@ export function VoteButtons({ ask }: { ask: Ask }) {
   }
 
   return ask.kind === 'single' ? (
-    <Row gap="sm">
+    <ButtonRow>
       <Button variant="secondary" icon={X} label={voteLabels.no} {...buildButtonProps('no')} />
       <Button icon={Heart} label={voteLabels.yes} {...buildButtonProps('yes')} />
-    </Row>
+    </ButtonRow>
   ) : (
-    <Row gap="sm">
+    <ButtonRow>
       <Button icon={Heart} label="Love A" {...buildButtonProps('a')} />
       <Button icon={Heart} label="Love B" {...buildButtonProps('b')} />
-    </Row>
+    </ButtonRow>
   );
 }
+
+// Keeps "Not this one" on one line on a screen of 320 points.
+const styles = StyleSheet.create({ button: { gap: spacing.xs, paddingHorizontal: spacing.xs } });

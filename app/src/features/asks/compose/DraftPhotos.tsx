@@ -5,9 +5,10 @@ import Images from 'lucide-react-native/icons/images';
 import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { describeError } from '../../../api/describeError';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { ErrorText } from '../../../ui/ErrorText';
 import { Icon } from '../../../ui/Icon';
-import { Column, layoutStyles, Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { createStyles, radii, spacing, useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -81,7 +82,7 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
 
   return (
     <Column gap="xs">
-      <Row gap="sm" style={[styles.row, { height: getRowHeight(photos, rowWidth) }]}>
+      <Row gap="sm" style={[styles.row, { minHeight: getRowHeight(photos, rowWidth) }]}>
         {photos.map((photo, index) => (
           <DraftPhoto
             key={photo.id}
@@ -99,18 +100,19 @@ export function DraftPhotos({ photos, error, onChange }: DraftPhotosProps) {
         {photos.length === 0 && (
           <Column fills style={styles.slot}>
             <AddPhotoButton label="Add a photo" {...addButtonProps} />
-            <Row gap="sm" style={styles.sourceButtons}>
-              {sourceButtons.map(({ source, ...button }) => (
-                <Button
-                  key={source}
-                  {...button}
-                  variant="secondary"
-                  disabled={picker.isPicking}
-                  onPress={() => picker.pickFromSource(source)}
-                  style={layoutStyles.fill}
-                />
-              ))}
-            </Row>
+            <Column style={styles.sourceButtons}>
+              <ButtonRow>
+                {sourceButtons.map(({ source, ...button }) => (
+                  <Button
+                    key={source}
+                    {...button}
+                    variant="secondary"
+                    disabled={picker.isPicking}
+                    onPress={() => picker.pickFromSource(source)}
+                  />
+                ))}
+              </ButtonRow>
+            </Column>
           </Column>
         )}
         {photos.length === 1 && (
@@ -133,6 +135,12 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.photo,
   },
   narrowSlot: { width: emptySlotWidth },
-  addButton: { flex: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.xs },
+  addButton: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   sourceButtons: { padding: spacing.md, paddingTop: 0 },
 }));

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../../api/queries';
 import { useNavigation } from '../../../navigation/navigation';
 import { Button } from '../../../ui/Button';
-import { layoutStyles, Row } from '../../../ui/layout';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState, QueryView } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { TabLayout } from '../TabLayout';
@@ -41,7 +41,7 @@ export function CartTab({ circleId }: { circleId: string }) {
             {selectedIds.length === 0 ? 'Pick two to compare them.' : 'Pick one more.'}
           </Text>
         )}
-        <Row gap="sm">
+        <ButtonRow>
           <Button
             label="Add"
             aria-label="Add to cart"
@@ -53,9 +53,8 @@ export function CartTab({ circleId }: { circleId: string }) {
             label="Ask: A or B?"
             disabled={selectedIds.length < 2}
             onPress={() => openScreen({ name: 'cartComparison', circleId, itemIds: selectedIds })}
-            style={layoutStyles.fill}
           />
-        </Row>
+        </ButtonRow>
       </>
     );
   }

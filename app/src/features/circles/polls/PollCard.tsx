@@ -58,7 +58,7 @@ export function PollCard({ poll }: { poll: Poll }) {
       </Column>
       <Text variant="caption" color="muted">
         {formatCount(totalCount, 'vote')}
-        {!isClosed && ' · You can change yours'}
+        {!isClosed && (chosenIndex === null ? ' · Tap to vote' : ' · You can change yours')}
       </Text>
     </Card>
   );

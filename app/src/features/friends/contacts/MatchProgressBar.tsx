@@ -1,13 +1,13 @@
 import { formatCount, formatNumber } from '@pov/contract';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Column } from '../../../ui/layout';
+import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
-import { createStyles, radii, spacing, useColors } from '../../../ui/theme';
+import { spacing, useColors } from '../../../ui/theme';
 import type { MatchProgress } from './matchAddressBook';
 
 /** `progress` is null until the address book has been read. */
 export function MatchProgressBar({ progress }: { progress: MatchProgress | null }) {
-  const styles = useStyles();
   const colors = useColors();
   const percent = progress ? Math.round((100 * progress.checkedCount) / progress.totalCount) : 0;
   return (
@@ -16,17 +16,7 @@ export function MatchProgressBar({ progress }: { progress: MatchProgress | null 
       <Text variant="heading" isCentered>
         Looking for your friends
       </Text>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Numbers checked"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label="Numbers checked" percent={percent} />
       <Text color="muted" isCentered style={styles.count}>
         {progress
           ? `${formatNumber(progress.checkedCount)} of ${formatCount(progress.totalCount, 'number')}`
@@ -36,9 +26,7 @@ export function MatchProgressBar({ progress }: { progress: MatchProgress | null 
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { justifyContent: 'center', padding: spacing.xl },
-  track: { height: 8, borderRadius: radii.pill, backgroundColor: colors.line, overflow: 'hidden' },
-  bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent },
   count: { fontVariant: ['tabular-nums'] },
-}));
+});
