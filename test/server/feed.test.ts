@@ -91,6 +91,13 @@ test("a teen's Nearby feed is refused", async () => {
   });
 });
 
+test('an empty cursor gives the first page', async () => {
+  const { id } = await world.createAsk(owner);
+  expect((await viewer.api.listFeed({ tab: 'everyone', cursor: '' })).items).toMatchObject([
+    { id },
+  ]);
+});
+
 test('boosted asks come first, also across pages', async () => {
   const asks = await createAsks(45);
   const boostedAsks = asks.slice(20);

@@ -1,5 +1,5 @@
 import { createApiError, hasRequestBody, type Endpoint } from '@pov/contract';
-import { isPlainObject, isPrimitive, pick } from 'es-toolkit';
+import { isPlainObject, isPrimitive, omitBy, pick } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { ArraySchema } from 'yup';
 
@@ -22,7 +22,9 @@ export function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown
   if (schema === 'image') return request.body ?? Buffer.alloc(0);
 
   const isJson = hasJsonBody(endpoint);
-  const payload = (isJson ? request.body : request.query) ?? {};
+  // An empty query parameter, as in `?cursor=`, is an absent one.
+  const query = omitBy(request.query as Record<string, unknown>, (value) => value === '');
+  const payload = isJson ? (request.body ?? {}) : query;
   if (isJson && !isPlainObject(payload)) {
     throw createApiError('invalid_input', { message: 'The request body must be a JSON object.' });
   }
