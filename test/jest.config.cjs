@@ -1,12 +1,21 @@
 const path = require('node:path');
 
-const untranspiledPackages = [
-  '@?react-native',
+/** These ship Flow or native component specs, which need the phone's Babel preset. */
+const babelPackages = [
+  'react-native',
+  '@react-native',
+  'react-native-pager-view',
+  'react-native-safe-area-context',
+];
+
+/** These only need converting to CommonJS, which esbuild does much faster than Babel. */
+const esModulePackages = [
   '@formatjs',
   '@noble',
-  '@shopify',
+  '@shopify/flash-list',
   'lucide-react-native',
   'react-error-boundary',
+  'react-native-tab-view',
 ];
 
 module.exports = {
@@ -14,13 +23,20 @@ module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/test/app', '<rootDir>/test/acceptance'],
   transform: {
-    '\\.(m?js|tsx?)$': [
+    [`node_modules/(${esModulePackages.join('|')})/.+\\.m?js$`]:
+      '<rootDir>/test/app/support/esbuildTransformer.cjs',
+    '\\.(js|tsx?)$': [
       'babel-jest',
-      { configFile: path.resolve(__dirname, '../app/babel.config.js') },
+      { configFile: path.resolve(__dirname, '../app/babel.config.js'), babelrc: false },
     ],
   },
-  transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${[...babelPackages, ...esModulePackages].join('|')})/)`,
+  ],
+  globalSetup: '<rootDir>/test/app/support/startServerProcess.cjs',
+  globalTeardown: '<rootDir>/test/app/support/stopServerProcess.cjs',
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpJest.ts'],
-  maxWorkers: 2,
-  testTimeout: 90_000,
+  // With a cold cache, each further worker would compile React Native and the app again.
+  maxWorkers: 1,
+  testTimeout: 180_000,
 };

@@ -1,11 +1,11 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { timeoutManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
+import WebSocket from 'ws';
 import { writeSession } from '../../../app/src/api/session';
 import { App } from '../../../app/src/App';
 import { createFakeDevice } from '../../fakes/createFakeDevice';
+import { avoidUtcMidnight } from '../../support/avoidUtcMidnight';
 import { createWorld } from '../../support/createWorld';
 
 // The query cache's clean-up timers must not keep Jest running.
@@ -22,23 +22,24 @@ timeoutManager.setTimeoutProvider({
  */
 export function setUpApp(options = {}) {
   const world = {} as ReturnType<typeof createWorld>;
-  let serverProcess;
+  let serverProcessSocket;
 
   beforeAll(async () => {
-    serverProcess = fork(join(__dirname, 'serverProcess.ts'), [JSON.stringify(options)], {
-      execArgv: ['--import', 'tsx'],
-    });
-    const [server] = await once(serverProcess, 'message');
-    Object.assign(world, createWorld(server));
+    serverProcessSocket = new WebSocket(process.env.TEST_SERVER_PROCESS_URL);
+    await once(serverProcessSocket, 'open');
+    serverProcessSocket.send(JSON.stringify(options));
+    const [message] = await once(serverProcessSocket, 'message');
+    Object.assign(world, createWorld(JSON.parse(message)));
   });
 
+  beforeEach(avoidUtcMidnight);
   // Each test starts with empty feeds.
   beforeEach(() => world.query(`update asks set state = 'closed' where state = 'live'`));
 
   afterAll(async () => {
     await world.close();
-    serverProcess.disconnect();
-    await once(serverProcess, 'exit');
+    serverProcessSocket.close();
+    await once(serverProcessSocket, 'close');
   });
 
   /** Renders the whole app: signed in as `user` if given, and opened by `linkPath` if given. */

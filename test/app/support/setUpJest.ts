@@ -14,6 +14,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // A real server answers whenever it is ready, so its updates cannot be wrapped in `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
