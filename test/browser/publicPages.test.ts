@@ -7,6 +7,7 @@ import {
   pressButton,
   waitForText,
 } from './support/actions';
+import { signInToConsole } from './support/console';
 import { setUpBrowser } from './support/setUpBrowser';
 
 const markup = '<img src=x onerror=alert(1)><b>Bo</b>';
@@ -26,14 +27,6 @@ async function expectUsablePage(page) {
     expect(await listAccessibilityViolations(page), `${page.url()} ${colorScheme}`).toEqual([]);
   }
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
-}
-
-async function signIn(page, contact) {
-  await fillField(page, 'Phone number or email', contact);
-  await pressButton(page, 'Send me a code');
-  await waitForText(page, 'We sent a code');
-  await fillField(page, 'Six-digit code', world.readSignInCode(contact));
-  await pressButton(page, 'Sign in');
 }
 
 test("every public page is accessible and shows the operator's name as text", async () => {
@@ -84,10 +77,10 @@ test('a signed-out visitor corrects a report, sends it again after a failure and
 test('a user signs in with a code, downloads their data and deletes their account', async () => {
   const user = await world.createUser({ displayName: markup });
   const page = await openOnSmallPhone('/delete-account');
-  await signIn(page, 'nobody@example.com');
+  await signInToConsole(page, world, 'nobody@example.com');
   await waitForText(page, "There's no account to delete");
   await pressButton(page, 'Try another');
-  await signIn(page, user.contact);
+  await signInToConsole(page, world, user.contact);
   await waitForText(page, markup);
   await expectUsablePage(page);
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { limits } from '@pov/contract';
 import pg from 'pg';
+import { computeContactKey } from '../../server/src/features/accounts/contactKeys';
 import { createCheckedClient } from './createCheckedClient';
 import { openSocket } from './openSocket';
 import { createPhoto } from './photos';
@@ -28,8 +30,8 @@ export function createUniqueName() {
   return `user_${nameCount}`;
 }
 
-/** Helpers that build a scene on a running server. Both test runners use them. */
-export function createWorld({ serverUrl, databaseUrl, directory }) {
+/** Helpers that build a scene on a running server, for both test runners. `signer` is the server's. */
+export function createWorld({ serverUrl, databaseUrl, directory, signer = undefined }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     options: '-c search_path=app -c jit=off',
@@ -80,6 +82,19 @@ export function createWorld({ serverUrl, databaseUrl, directory }) {
     return { id: accountId, contact, token, api: createCheckedClient(serverUrl, token) };
   }
 
+  /** The result of `signIn` for a new contact, at the cost of one query. */
+  async function insertAccount() {
+    const contact = `${randomUUID()}@example.com`;
+    const [session] = await query(
+      `with account as (insert into accounts (contact, contact_key) values ($1, $2) returning id)
+       insert into sessions (account_id, expires_at) select id, now() + make_interval(days => $3) from account
+       returning account_id as "userId", id as "sessionId"`,
+      [contact, computeContactKey(signer, contact), limits.sessionDays],
+    );
+    const token = signer.sessionTokens.signToken(session);
+    return { id: session.userId, contact, token, api: createCheckedClient(serverUrl, token) };
+  }
+
   function buildSignUp({ age = 30, ...fields } = {}) {
     return {
       birthDate: getBirthDate(age),
@@ -92,9 +107,12 @@ export function createWorld({ serverUrl, databaseUrl, directory }) {
     };
   }
 
-  /** The signed-up user's fields, with `api`, `token` and `contact`. */
+  /**
+   * The signed-up user's fields, with `api`, `token` and `contact`. Pass `contact` where the test
+   * needs the user to have signed in with a code.
+   */
   async function createUser({ contact = undefined, ...fields } = {}) {
-    const account = await signIn(contact);
+    const account = signer && !contact ? await insertAccount() : await signIn(contact);
     return { ...account, ...(await account.api.signUp(buildSignUp(fields))) };
   }
 

@@ -1,4 +1,5 @@
-import { afterAll, afterEach, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, vi } from 'vitest';
+import { avoidUtcMidnight } from './avoidUtcMidnight';
 import { createWorld } from './createWorld';
 import { startTestServer } from './startTestServer';
 
@@ -6,6 +7,7 @@ import { startTestServer } from './startTestServer';
 export async function setUpWorld(options = {}) {
   const server = await startTestServer(options);
   const world = createWorld(server);
+  beforeEach(avoidUtcMidnight);
   afterEach(() => {
     vi.restoreAllMocks();
     world.closeSockets();

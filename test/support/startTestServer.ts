@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { createServer } from '@pov/server';
 import { createDatabase, dropDatabase, runStatement } from '../../dev/server/databases';
 import { createLocalSettings } from '../../dev/server/localSettings';
+import { createSigner } from '../../server/src/http/createSigner';
 import { createFakePorts } from '../fakes/serverPorts';
 
 /**
@@ -34,5 +35,6 @@ export async function startTestServer({ settings: overrides = {}, beforeListen =
     await dropDatabase(databaseName);
     await rm(directory, { recursive: true });
   }
-  return { serverUrl, databaseUrl, directory, settings, ports, stopServer };
+  const signer = createSigner(settings.secret);
+  return { serverUrl, databaseUrl, directory, settings, signer, ports, stopServer };
 }

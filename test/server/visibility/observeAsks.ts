@@ -4,10 +4,9 @@ import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { feedTabs } from '@pov/contract';
 import { buildPhotoUrl } from '../../../server/src/features/photos/addresses';
-import { createSigner } from '../../../server/src/http/createSigner';
 import { earlierNotificationType } from './createScene';
 
-// The table takes thousands of requests, and `node:http` needs much less CPU for each than `fetch`.
+// The table takes thousands of requests, and `node:http` needs much less CPU for each than axios.
 const agent = new Agent({ keepAlive: true, maxSockets: 8 });
 
 async function sendRequest(world, viewer, path, body = undefined) {
@@ -62,7 +61,7 @@ async function listSocketTallies(world, viewer, asks) {
 /** A valid address for the viewer's session, such as they would have been given while they had access. */
 function buildViewerPhotoUrl(world, viewer, photoId) {
   if (!viewer.token) return `/api/photos/${photoId}?grant=none`;
-  const signer = createSigner(world.settings.secret);
+  const { signer } = world;
   const { userId, sessionId } = signer.sessionTokens.verifyToken(viewer.token);
   return buildPhotoUrl(signer, { userId, sessionId }, photoId);
 }
