@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-import { SlowFilesFirstSequencer } from './support/SlowFilesFirstSequencer';
+import { SlowFilesFirstSequencer } from './support/SlowFilesFirstSequencer.ts';
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { migrateDatabase } from '@pov/server';
 import { createDatabase, dropDatabase } from '../../dev/server/databases';
+// Not from `@pov/server`, since every worker would wait while the whole server loads.
+import { migrateDatabase } from '../../server/src/db/migrateDatabase';
 
 /** Migrates once per run. Each test server then clones the result. */
 export default async function createTemplateDatabase() {

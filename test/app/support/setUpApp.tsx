@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { timeoutManager } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import WebSocket from 'ws';
 import { writeSession } from '../../../app/src/api/session';
@@ -7,14 +6,7 @@ import { App } from '../../../app/src/App';
 import { createFakeDevice } from '../../fakes/createFakeDevice';
 import { avoidUtcMidnight } from '../../support/avoidUtcMidnight';
 import { createWorld } from '../../support/createWorld';
-
-// The query cache's clean-up timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-});
+import { setUpQueryTimers } from './setUpQueryTimers';
 
 /**
  * Starts a real server for this test file. `world` has the helpers of `createWorld` once tests run.
@@ -23,6 +15,7 @@ timeoutManager.setTimeoutProvider({
 export function setUpApp(options = {}) {
   const world = {} as ReturnType<typeof createWorld>;
   let serverProcessSocket;
+  setUpQueryTimers();
 
   beforeAll(async () => {
     serverProcessSocket = new WebSocket(process.env.TEST_SERVER_PROCESS_URL);
