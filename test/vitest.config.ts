@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { SlowFilesFirstSequencer } from './support/SlowFilesFirstSequencer.ts';
 
@@ -8,8 +7,8 @@ export default defineConfig({
     globalSetup: 'support/templateDatabase.ts',
     // Each file has a database and a server of its own, so files can share loaded modules.
     isolate: false,
-    // A server holds up to 20 connections, Jest runs one more, and PostgreSQL allows 100 by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    // A file opens up to 40 connections and Jest 15, and PostgreSQL allows 100 by default.
+    maxWorkers: 2,
     // A larger young generation spares most garbage collections.
     execArgv: ['--max-semi-space-size=64'],
     sequence: { sequencer: SlowFilesFirstSequencer },

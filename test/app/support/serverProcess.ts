@@ -8,8 +8,10 @@ import createTemplateDatabase from '../../support/templateDatabase';
 async function serveTestFile(socket) {
   const closed = once(socket, 'close');
   const [message] = await once(socket, 'message');
-  const { flags = {}, ...options } = JSON.parse(message);
-  const { serverUrl, databaseUrl, directory, ports, stopServer } = await startTestServer(options);
+  const { flags = {}, settings } = JSON.parse(message);
+  const { serverUrl, databaseUrl, directory, ports, stopServer } = await startTestServer({
+    settings: { databasePoolSize: 4, ...settings },
+  });
   const { isFlagEnabled } = ports.monitor;
   ports.monitor.isFlagEnabled = async (flag, userId) => flags[flag] ?? isFlagEnabled(flag, userId);
 

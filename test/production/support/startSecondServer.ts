@@ -7,7 +7,7 @@ export async function startSecondServer(world, settingOverrides = {}) {
   const server = await createServer({
     databaseUrl,
     ports,
-    settings: { ...world.settings, ...settingOverrides },
+    settings: { ...world.settings, databasePoolSize: 3, ...settingOverrides },
   });
   const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
   return {
