@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { setUpWorld } from '../support/setUpWorld';
-import { beginTransaction, waitForLockContention } from '../support/transactions';
 
 const world = await setUpWorld();
 
@@ -107,13 +107,12 @@ test('blocking oneself is refused', async () => {
 test('an accept that arrives during a block is refused', async () => {
   const [requester, recipient] = await world.createUsers(2);
   await addFriend(requester, recipient);
-  const transaction = await beginTransaction(world, requester, 'select block_user($1)', [
-    recipient.id,
-  ]);
+  const transaction = await beginTransaction(world, requester);
+  await transaction.query('select block_user($1)', [recipient.id]);
 
   const acceptance = addFriend(recipient, requester).catch((error) => error);
-  await waitForLockContention(world);
-  await transaction.query('commit');
+  await transaction.waitForBlockedQuery();
+  await transaction.commit();
 
   expect(await acceptance).toMatchObject({ code: 'no_such_user' });
   expect(await listFriendships(requester)).toEqual([]);
@@ -125,13 +124,12 @@ test.each([
 ])('a block that arrives during %s undoes it', async (_, prepareUsers) => {
   const [blocker, blocked] = await world.createUsers(2);
   await prepareUsers(blocker, blocked);
-  const transaction = await beginTransaction(world, blocked, 'select add_friend($1)', [
-    blocker.username,
-  ]);
+  const transaction = await beginTransaction(world, blocked);
+  await transaction.query('select add_friend($1)', [blocker.username]);
 
   const blocking = blockUser(blocker, blocked);
-  await waitForLockContention(world);
-  await transaction.query('commit');
+  await transaction.waitForBlockedQuery();
+  await transaction.commit();
   await blocking;
 
   expect(await listFriendships(blocker)).toEqual([]);

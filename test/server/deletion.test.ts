@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { limits, unauthorizedCloseCode } from '@pov/contract';
-import pg from 'pg';
 import { describe, expect, test } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { addCartItem, fetchPhotoStatus } from '../support/circles';
 import { createCheckedClient } from '../support/createCheckedClient';
 import { createMarkedUser, reportTarget, searchPhotoStore, searchTables } from '../support/privacy';
 import { setUpWorld } from '../support/setUpWorld';
-import { beginTransaction, waitForLockContention } from '../support/transactions';
 
 const world = await setUpWorld();
 const moderator = await world.createModerator();
@@ -18,14 +17,10 @@ async function deleteAndPurge(user) {
 
 /** Runs `callback` while the purge job waits at its first statement, which reads `settlements`. */
 async function runWithPurgeBlocked(callback) {
-  const client = new pg.Client(world.databaseUrl);
-  await client.connect();
-  try {
-    await client.query('begin; lock app.settlements');
-    await callback();
-  } finally {
-    await client.end();
-  }
+  const transaction = await beginTransaction(world);
+  await transaction.query('lock settlements');
+  await callback();
+  await transaction.commit();
 }
 
 function suspendUser({ id: userId }) {
@@ -111,16 +106,15 @@ test('a repeated deletion succeeds, at the same time and after the purge', async
 test('a deletion does not deadlock with a message that notifies the user', async () => {
   const [author, user] = await world.createUsers(2);
   const circle = await world.insertCircle(author, [user]);
-  const transaction = await beginTransaction(world, author, `select rename_circle($1, 'Locked')`, [
-    circle.id,
-  ]);
+  const transaction = await beginTransaction(world, author);
+  await transaction.query(`select rename_circle($1, 'Locked')`, [circle.id]);
 
   const deletion = user.api.deleteAccount();
-  await waitForLockContention(world);
+  await transaction.waitForBlockedQuery();
   await transaction.query(`select send_message($1, gen_random_uuid(), 'Hi', null, false)`, [
     circle.id,
   ]);
-  await transaction.query('commit');
+  await transaction.commit();
 
   await expect(deletion).resolves.toBeUndefined();
 });
@@ -131,10 +125,11 @@ test("a Pro request that commits after its Pro's deletion is refunded", async ()
   await world.query('update users set is_pro = true where id = $1', [pro.id]);
   await world.query(`select add_points($1, 20, 'correct', gen_random_uuid())`, [asker.id]);
   const spend = `select spend_points('pro', $1, p_pro_id => $2)`;
-  const transaction = await beginTransaction(world, asker, spend, [ask.id, pro.id]);
+  const transaction = await beginTransaction(world, asker);
+  await transaction.query(spend, [ask.id, pro.id]);
 
   await pro.api.deleteAccount();
-  await transaction.query('commit');
+  await transaction.commit();
   await world.waitForJobs();
 
   expect((await asker.api.getMe()).points).toBe(20);
