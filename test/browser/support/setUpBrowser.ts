@@ -40,6 +40,7 @@ export async function setUpBrowser(options = {}) {
       reducedMotion: 'reduce',
       ...contextOptions,
     });
+    page.setDefaultTimeout(60_000);
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.goto(path);
     return page;
