@@ -164,12 +164,12 @@ describe('the phone', () => {
 
   test('yields to timers after each progress report', async () => {
     const events = [];
-    function onProgress({ checkedCount, totalCount }) {
+    function recordProgress({ checkedCount, totalCount }) {
       events.push(`${checkedCount} of ${totalCount}`);
       setTimeout(() => events.push('timer'));
     }
 
-    await runMatching(buildEntries(250), { onProgress });
+    await runMatching(buildEntries(250), { onProgress: recordProgress });
 
     expect(events).toEqual(['100 of 250', 'timer', '200 of 250', 'timer', '250 of 250', 'timer']);
   });

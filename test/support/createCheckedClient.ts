@@ -1,6 +1,6 @@
 import { createApiClient, endpoints, type ApiClient } from '@pov/contract';
 import { deepStrictEqual } from 'node:assert';
-import { httpAdapter } from './httpAdapter';
+import { sendHttpRequest } from './sendHttpRequest';
 
 function assertMatchesSchema(name, schema, output) {
   schema.validateSync(output, { strict: true });
@@ -12,7 +12,7 @@ function assertMatchesSchema(name, schema, output) {
 
 /** The real client, which also fails on a response that differs from the contract or exceeds it. */
 export function createCheckedClient(serverUrl, token = undefined): ApiClient {
-  const client = createApiClient({ serverUrl, token, adapter: httpAdapter, timeoutMs: 60_000 });
+  const client = createApiClient({ serverUrl, token, adapter: sendHttpRequest, timeoutMs: 60_000 });
   const methods = Object.entries(client).map(([name, callEndpoint]) => [
     name,
     async (input) => {

@@ -7,7 +7,7 @@ import { openOutbox } from '../../app/src/features/outbox/openOutbox';
 import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createNetworkError } from '../../dev/preview/device/createSimulatedNetwork';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
-import { httpAdapter } from './httpAdapter';
+import { sendHttpRequest } from './sendHttpRequest';
 import { waitUntil } from './waitUntil';
 
 const weekMs = 7 * 86_400_000;
@@ -67,9 +67,9 @@ export function createFaultyPhone(serverUrl, user, faults) {
   async function handleRequest(sender, config) {
     if (sender.killOutcome) return neverSettle();
     const fault = remainingFaults.shift();
-    if (!fault) return httpAdapter(config);
+    if (!fault) return sendHttpRequest(config);
 
-    if (fault.delivery === 'at once') await httpAdapter(config);
+    if (fault.delivery === 'at once') await sendHttpRequest(config);
     if (fault.delivery === 'late') lateRequests.push(config);
     if (fault.outcome === 'no response') throw createNetworkError(config);
     if (fault.outcome === '503')
@@ -114,7 +114,7 @@ export function createFaultyPhone(serverUrl, user, faults) {
       return entries.length === 0;
     });
     app.kill('kill');
-    await Promise.all(lateRequests.map(httpAdapter));
+    await Promise.all(lateRequests.map(sendHttpRequest));
   }
 
   return { launchApp, drainOutbox };

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
-import { moderatorContact } from '../../seed/demoPeople';
-import type { SentMessage } from '../../server/SentMessage';
+import { moderatorContact } from '../seed/demoPeople';
+import type { SentMessage } from '../server/SentMessage';
 
 export const phoneViewport = { width: 390, height: 780 };
 const consoleViewport = { width: 1360, height: 800 };

@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { createDatabase, dropDatabase } from '../server/databases';
 import { startDevServer } from '../server/startDevServer';
-import { launchChromium } from './launchChromium';
-import { captureAppScreens, captureConsole } from './screenshots/captureScreens';
-import { renderPhoneStrip } from './screenshots/renderPhoneStrip';
+import { launchChromium } from '../scripts/launchChromium';
+import { captureAppScreens, captureConsole } from './captureScreens';
+import { renderPhoneStrip } from './renderPhoneStrip';
 
 const outputDirectory = join(import.meta.dirname, '../../docs/images');
 

@@ -4,6 +4,6 @@ import { getAdapter } from 'axios';
 const sendRequest = getAdapter(['http', 'fetch']);
 
 /** The axios adapter for requests to a test server. */
-export function httpAdapter(config) {
+export function sendHttpRequest(config) {
   return sendRequest({ ...config, proxy: false, maxRedirects: 0 });
 }
