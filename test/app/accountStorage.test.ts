@@ -10,6 +10,9 @@ import { openOutbox } from '../../app/src/features/outbox/openOutbox';
 import { maxCachedPhotoCount, openPhotoCache } from '../../app/src/features/photos/openPhotoCache';
 import { createKeyValueFileStore } from '../../dev/preview/device/createKeyValueFileStore';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
+import { setUpQueryTimers } from './support/setUpQueryTimers';
+
+setUpQueryTimers();
 
 const noteFormat = { name: 'note', migrations: [] };
 
