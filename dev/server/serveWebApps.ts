@@ -7,7 +7,7 @@ import { consoleViteConfig } from '../../console/viteConfig';
 import { webEntries } from '../../console/webEntries';
 import { previewEntries, previewViteConfig } from '../preview/viteConfig';
 
-export interface WebApp {
+interface WebApp {
   config: InlineConfig & { root: string; base: string };
   entries: Record<string, string[]>;
 }

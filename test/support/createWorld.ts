@@ -25,7 +25,7 @@ export function getBirthDate(age) {
 
 let nameCount = 0;
 
-export function createUniqueName() {
+function createUniqueName() {
   nameCount += 1;
   return `user_${nameCount}`;
 }

@@ -21,7 +21,7 @@ const maxScales: Partial<Record<keyof typeof variants, number>> = {
   tiny: 1.3,
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   isCentered?: boolean;

@@ -6,7 +6,7 @@ import { createWebClient } from '../shared/api';
 
 const minRefreshIntervalMs = 700;
 
-export interface Connection {
+interface Connection {
   api: ApiClient;
   /** Milliseconds since the epoch by the server's clock. */
   getServerTime: () => number;

@@ -48,7 +48,3 @@ export function hasRequestBody({ method }: Endpoint): boolean {
 export function limitPerHour(maxCount: number): RateLimit {
   return { maxCount, windowSeconds: 3600 };
 }
-
-export function limitPerDay(maxCount: number): RateLimit {
-  return { maxCount, windowSeconds: 86_400 };
-}

@@ -43,7 +43,6 @@ export const moderationQueueSchema = object({
   urgentCount: integerField,
   oldestAt: timestampField.nullable(),
 });
-export type ModerationQueue = InferType<typeof moderationQueueSchema>;
 
 export const moderationActionSchema = object({
   id: idField,

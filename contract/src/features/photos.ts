@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { object, string } from 'yup';
 import { limitPerHour, type EndpointGroup, type ErrorGroup } from '../core/endpoint';
 import { createEnumField, idField } from '../core/fields';
 import { limits } from '../limits';
@@ -7,7 +7,6 @@ export const photoSizes = ['full', 'card'] as const;
 export type PhotoSize = (typeof photoSizes)[number];
 
 export const photoStateField = createEnumField(['pending', 'approved', 'rejected']);
-export type PhotoState = InferType<typeof photoStateField>;
 
 /** The server's photo addresses are relative to it, and name the full size. */
 export function resolvePhotoUrl(serverUrl: string, photoUrl: string, size: PhotoSize): string {

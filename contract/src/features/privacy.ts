@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 import { limitPerHour, type EndpointGroup, type ErrorGroup } from '../core/endpoint';
 import { stringField } from '../core/fields';
 import { limits } from '../limits';
@@ -40,7 +40,6 @@ export const deletionEffects = [
 export const exportFileName = 'should-i-data.json';
 
 const operatorSchema = object({ name: stringField, email: stringField });
-export type Operator = InferType<typeof operatorSchema>;
 
 export const privacyEndpoints = {
   getOperator: {

@@ -7,7 +7,7 @@ import type { Network } from '../../../app/src/device/network';
 export const connections = ['online', 'offline', 'hanging'] as const;
 export type Connection = (typeof connections)[number];
 
-export interface SimulatedNetwork extends Network {
+interface SimulatedNetwork extends Network {
   httpAdapter: AxiosAdapter;
   setConnection: (connection: Connection) => void;
 }

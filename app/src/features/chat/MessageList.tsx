@@ -14,7 +14,7 @@ import { UnsentMessageItem } from './UnsentMessageItem';
 const followDistance = 160;
 const scrollAnchoring = { minIndexForVisible: 0, autoscrollToTopThreshold: followDistance };
 
-export type MessageListRef = RefObject<FlatList<ChatRow> | null>;
+type MessageListRef = RefObject<FlatList<ChatRow> | null>;
 
 export function scrollToNewest(listRef: MessageListRef): void {
   listRef.current?.scrollToOffset({ offset: 0, animated: false });

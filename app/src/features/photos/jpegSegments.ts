@@ -1,7 +1,7 @@
 const startOfImageLength = 2;
 const startOfScanMarker = 0xffda;
 
-export interface JpegSegment {
+interface JpegSegment {
   marker: number;
   /** A view of the file's bytes. */
   payload: Uint8Array;

@@ -3,7 +3,7 @@ import type { Point } from './blurSpots';
 import type { Size } from './skiaCanvas';
 
 /** `x` and `y` are the translation. All points are relative to the frame's centre. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -10,7 +10,7 @@ export type AskRow = Omit<Ask, 'photoAUrl' | 'photoBUrl'> & {
   photoBId: string | null;
 };
 
-export function presentAsk(signer: Signer, session: Session, row: AskRow): Ask {
+function presentAsk(signer: Signer, session: Session, row: AskRow): Ask {
   const { photoAId, photoBId, removalReason, ...fields } = row;
   return {
     ...fields,

@@ -7,7 +7,7 @@ sharp.cache(false);
 const acceptedFormats = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
 const jpegQuality = 82;
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   width: number;
   height: number;
   files: Record<PhotoSize, Buffer>;

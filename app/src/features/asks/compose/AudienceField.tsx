@@ -9,7 +9,7 @@ import { QueryView } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { useCurrentUser } from '../../accounts/currentUser';
 
-export interface AudienceChoice {
+interface AudienceChoice {
   audience: Audience;
   circleId: string | null;
 }
