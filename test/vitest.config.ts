@@ -16,6 +16,7 @@ export default defineConfig({
     hookTimeout: 180_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },
     projects: [
+      { extends: true, test: { name: 'dev', include: ['dev/**/*.test.ts'] } },
       { extends: true, test: { name: 'native', include: ['native/**/*.test.ts'] } },
       {
         extends: true,

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { BaseSequencer } from 'vitest/node';
 
-const slowFilePattern = /\/(devServer|visibility|outboxFaults|scenarios|release)\.test\.ts$/;
+const slowFilePattern = /\/(visibility|outboxFaults|scenarios|release)\.test\.ts$/;
 
 /** With no cached durations Vitest starts the largest files first, but the slowest ones are small. */
 export class SlowFilesFirstSequencer extends BaseSequencer {
