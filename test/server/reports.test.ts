@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, reportTargetTypes } from '@pov/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { createReportTarget, readCase, sendReport } from '../support/reportTargets';
 import { setUpWorld } from '../support/setUpWorld';
 
@@ -12,6 +13,18 @@ const outsider = await world.createUser({ age: 15 });
 const getStatus = async (url) => (await fetch(world.serverUrl + url)).status;
 const sendWebReport = (subject, fields = {}) =>
   world.signedOutApi.createWebReport({ subject, description: 'Please look.', ...fields });
+
+test('a report whose target is deleted while it is being filed gets 404', async () => {
+  const target = await createReportTarget(world, 'ask');
+  const transaction = await beginTransaction(world);
+  await transaction.query('lock table reports in share mode');
+  const refusal = sendReport(target.viewer, target).catch((error) => error);
+  await transaction.waitForBlockedQuery();
+  await transaction.query('update asks set deleted_at = now() where id = $1', [target.targetId]);
+  await transaction.commit();
+
+  expect(await refusal).toMatchObject({ status: 404 });
+});
 
 describe.each(reportTargetTypes)('a reported %s', (targetType) => {
   let target, wasShown, receipt;

@@ -72,6 +72,9 @@ begin
     perform raise_refusal('id_in_use');
   end if;
   return filed_case_number;
+exception when insufficient_privilege then
+  -- The insert's policy refuses a target that the caller lost sight of after the check above.
+  perform raise_refusal('not_found');
 end $$;
 
 -- For text that the word check flags. A target gets at most one such report.
