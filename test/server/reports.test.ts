@@ -17,10 +17,11 @@ const sendWebReport = (subject, fields = {}) =>
 test('a report whose target is deleted while it is being filed gets 404', async () => {
   const target = await createReportTarget(world, 'ask');
   const transaction = await beginTransaction(world);
-  await transaction.query('lock table reports in share mode');
+  // The visibility check reads this table, and so waits with a snapshot in which the ask exists.
+  await transaction.query('lock table votes');
   const refusal = sendReport(target.viewer, target).catch((error) => error);
   await transaction.waitForBlockedQuery();
-  await transaction.query('update asks set deleted_at = now() where id = $1', [target.targetId]);
+  await transaction.query('update asks set deleted_at = now() where id = $1', [target.id]);
   await transaction.commit();
 
   expect(await refusal).toMatchObject({ status: 404 });
