@@ -77,11 +77,7 @@ describe('a tally for 250 subscribers', () => {
 
   function publishVersions(...versions) {
     for (const version of versions) {
-      broadcaster.publishTally(
-        'tally_1',
-        { type: 'tally.changed', tally: { version } },
-        subscribers,
-      );
+      broadcaster.publishTally('tally_1', { type: 'tally.changed', tally: { version } });
     }
     return waitUntil(() =>
       subscribers.every(({ versions: received }) => received.includes(Math.max(...versions))),
@@ -89,7 +85,7 @@ describe('a tally for 250 subscribers', () => {
   }
 
   beforeEach(() => {
-    broadcaster = new TallyBroadcaster();
+    broadcaster = new TallyBroadcaster(() => subscribers);
     subscribers = range(250).map(createSubscriber);
   });
 

@@ -13,7 +13,9 @@ export const maxSocketsPerUser = 20;
 export class Hub {
   private readonly connectionsByUser = new MultiMap<string, Connection>();
   private readonly connectionsByTopic = new MultiMap<Topic, Connection>();
-  private readonly tallyBroadcaster = new TallyBroadcaster();
+  private readonly tallyBroadcaster = new TallyBroadcaster((topic) =>
+    this.connectionsByTopic.get(topic),
+  );
   private signalQueue = Promise.resolve();
 
   constructor(
@@ -84,17 +86,17 @@ export class Hub {
   }
 
   private async broadcastEvent({ topic, event, authorId }: EventSignal): Promise<void> {
+    // Only an ask has thousands of subscribers. Later signals do not wait until all have its tally.
+    if (event.type === 'tally.changed') {
+      this.tallyRepairer.recordBroadcast(topic, event);
+      return this.tallyBroadcaster.publishTally(topic, event);
+    }
+
     let recipients = this.connectionsByTopic.get(topic);
     if (authorId) {
       const userIds = recipients.map(({ session }) => session.userId);
       const viewerIds = await this.guard.filterViewersOfPerson(authorId, userIds);
       recipients = recipients.filter(({ session }) => viewerIds.has(session.userId));
-    }
-
-    // Only an ask has thousands of subscribers. Later signals do not wait until all have its tally.
-    if (event.type === 'tally.changed') {
-      this.tallyRepairer.recordBroadcast(topic, event);
-      return this.tallyBroadcaster.publishTally(topic, event, recipients);
     }
     const frame = encodeFrame(event);
     for (const connection of recipients) connection.sendTopicFrame(topic, frame);

@@ -1,63 +1,60 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { LiveEvent, Topic } from '@pov/contract';
+import { chunk } from 'es-toolkit';
 import { encodeFrame, type Connection } from './Connection';
 
 type TallyEvent = Extract<LiveEvent, { type: 'tally.changed' }>;
 
-interface Broadcast {
+interface EncodedTally {
   version: number;
   frame: Buffer;
-  sliceIntervalMs: number;
-  /** Those who lack `frame`. A set keeps insertion order, so the longest waiting come first. */
-  recipients: Set<Connection>;
+  sentConnections: Set<Connection>;
 }
 
-/** Requests get a turn on the event loop between two slices. */
-const socketsPerSlice = 100;
-/** The slices of one pass over a topic's subscribers are spread over at least this time. */
-const minPassDurationMs = 50;
+/** Votes and signals get a turn on the event loop between two slices. */
+const socketsPerSlice = 50;
+/** Limits a phone to 20 tallies a second for one ask. */
+const minPassIntervalMs = 50;
 
 /**
  * Sends each socket the newest tally at its turn. A tally that arrives during a pass replaces the
  * older one for the remaining sockets, so a vote reaches everyone within one pass.
  */
 export class TallyBroadcaster {
-  private readonly broadcasts = new Map<Topic, Broadcast>();
+  /** Has an entry while the topic's passes run. */
+  private readonly newestTallies = new Map<Topic, EncodedTally>();
 
-  publishTally(topic: Topic, event: TallyEvent, subscribers: Connection[]): void {
-    const runningBroadcast = this.broadcasts.get(topic);
-    if (runningBroadcast && runningBroadcast.version >= event.tally.version) return;
+  constructor(private readonly listSubscribers: (topic: Topic) => Connection[]) {}
 
-    const recipients = runningBroadcast?.recipients ?? new Set();
-    for (const connection of subscribers) recipients.add(connection);
-    this.broadcasts.set(topic, {
+  publishTally(topic: Topic, event: TallyEvent): void {
+    const tally = {
       version: event.tally.version,
       frame: encodeFrame(event),
-      sliceIntervalMs: minPassDurationMs / Math.ceil(recipients.size / socketsPerSlice),
-      recipients,
-    });
-    if (!runningBroadcast) this.sendNextSlice(topic);
+      sentConnections: new Set<Connection>(),
+    };
+    const newestTally = this.newestTallies.get(topic);
+    if (!newestTally) void this.runPasses(topic, tally);
+    else if (tally.version > newestTally.version) Object.assign(newestTally, tally);
   }
 
-  private sendNextSlice(topic: Topic): void {
-    const broadcast = this.broadcasts.get(topic);
-    if (!broadcast) return;
-    const { frame, recipients, sliceIntervalMs } = broadcast;
-    const nextSliceAtMs = performance.now() + sliceIntervalMs;
-
-    let sentCount = 0;
-    for (const connection of recipients) {
-      if (sentCount === socketsPerSlice) return this.scheduleSlice(topic, nextSliceAtMs);
-      recipients.delete(connection);
-      connection.sendTopicFrame(topic, frame);
-      sentCount += 1;
+  private async runPasses(topic: Topic, newestTally: EncodedTally): Promise<void> {
+    this.newestTallies.set(topic, newestTally);
+    let passVersion = 0;
+    while (passVersion < newestTally.version) {
+      passVersion = newestTally.version;
+      await Promise.all([setTimeout(minPassIntervalMs), this.runPass(topic, newestTally)]);
     }
-    this.broadcasts.delete(topic);
+    this.newestTallies.delete(topic);
   }
 
-  private scheduleSlice(topic: Topic, atMs: number): void {
-    const delayMs = atMs - performance.now();
-    // A timer waits for at least 1 ms.
-    if (delayMs < 1) setImmediate(() => this.sendNextSlice(topic));
-    else setTimeout(() => this.sendNextSlice(topic), delayMs);
+  private async runPass(topic: Topic, newestTally: EncodedTally): Promise<void> {
+    for (const slice of chunk(this.listSubscribers(topic), socketsPerSlice)) {
+      const { frame, sentConnections } = newestTally;
+      for (const connection of slice) {
+        if (!sentConnections.has(connection)) connection.sendTopicFrame(topic, frame);
+        sentConnections.add(connection);
+      }
+      await setImmediate();
+    }
   }
 }

@@ -2,7 +2,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 
-const minIntervalMs = 20;
+const minIntervalMs = 5;
 
 /** Returns a function that publishes an ask's tally soon: at once when idle, else coalesced. */
 export function createTallyAnnouncer({ database, reportError }: Services): (askId: string) => void {
