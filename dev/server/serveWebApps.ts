@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer as createHttpServer } from 'node:http';
 import { join } from 'node:path';
 import type { Server } from '@pov/server';
+import type { RouteShorthandOptions } from 'fastify';
 import { createServer as createViteServer, type InlineConfig } from 'vite';
 import { consoleViteConfig } from '../../console/viteConfig';
 import { webEntries } from '../../console/webEntries';
@@ -16,6 +17,14 @@ export const webApps: WebApp[] = [
   { config: previewViteConfig, entries: previewEntries },
   { config: consoleViteConfig, entries: webEntries },
 ];
+
+/** Vite and the preview use inline scripts, which the content security policy would block. */
+export const inlineScriptRouteOptions: RouteShorthandOptions = {
+  onRequest(_request, reply, done) {
+    reply.raw.removeHeader('content-security-policy');
+    done();
+  },
+};
 
 /**
  * Fastify answers every upgrade on its port, so those outside `/api` are diverted to the returned
@@ -35,8 +44,6 @@ function divertHotReloadUpgrades({ server: httpServer }: Server) {
 /** Serves the preview, the console and the public pages on the API's port, with hot reload. */
 export async function serveWebApps(server: Server): Promise<void> {
   const hotReloadServer = divertHotReloadUpgrades(server);
-  // Vite injects an inline script, which the content security policy would block.
-  const routeOptions = { helmet: false } as const;
 
   for (const { config, entries } of webApps) {
     const vite = await createViteServer({
@@ -47,13 +54,13 @@ export async function serveWebApps(server: Server): Promise<void> {
     });
     server.addHook('preClose', () => vite.close());
 
-    server.get(`${config.base}*`, routeOptions, (request, reply) => {
+    server.get(`${config.base}*`, inlineScriptRouteOptions, (request, reply) => {
       reply.hijack();
       vite.middlewares(request.raw, reply.raw);
     });
     for (const [file, paths] of Object.entries(entries)) {
       for (const path of paths) {
-        server.get(path, routeOptions, async (_request, reply) => {
+        server.get(path, inlineScriptRouteOptions, async (_request, reply) => {
           const html = await readFile(join(config.root, file), 'utf8');
           return reply.type('text/html').send(await vite.transformIndexHtml(`/${file}`, html));
         });

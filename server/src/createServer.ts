@@ -28,7 +28,7 @@ export interface ServerOptions {
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { databaseUrl, settings } = options;
   await migrateDatabase(databaseUrl);
-  const server = await createHttpServer(settings);
+  const server = createHttpServer(settings);
   const ports = guardPorts(options.ports, settings.capacity, server.log);
 
   function reportError(thrown: unknown): void {
@@ -39,7 +39,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const pool = createPool(
     databaseUrl,
-    { size: settings.databasePoolSize, queryTimeoutMs: settings.databaseQueryTimeoutMs },
+    {
+      size: settings.databasePoolSize,
+      // A new connection must load the catalogue and plan each query again.
+      minSize: settings.databasePoolSize,
+      queryTimeoutMs: settings.databaseQueryTimeoutMs,
+    },
     reportError,
   );
   const database = createDatabase(pool, settings.capacity.waitingQueryCount);

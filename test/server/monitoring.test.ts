@@ -115,6 +115,10 @@ describe('a server error', () => {
 
   test.each([
     ['Bearer eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiIxIn0.c2ln-_ expired', 'Bearer [redacted] expired'],
+    [
+      'GET /api/photos/1?grant=a-1.b-2.20826.c_3 failed',
+      'GET /api/photos/1?grant=[redacted] failed',
+    ],
     ['The number +14155550123.', 'The number [redacted].'],
     ['Bad URL postgres://app:hunter2@db/app', 'Bad URL [redacted]'],
     ['Ask 12345678-1234-4234-8234-123456789012', 'Ask 12345678-1234-4234-8234-123456789012'],

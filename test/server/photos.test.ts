@@ -71,3 +71,9 @@ test('a grant opens no other photo', async () => {
     (await fetchPhoto(`/api/photos/${otherPhotoId}?${ask.photoAUrl.split('?')[1]}`)).status,
   ).toBe(404);
 });
+
+test('a grant cannot be extended by changing its day', async () => {
+  const { photoAUrl } = await world.createAsk(owner);
+  const extendedUrl = photoAUrl.replace(/\.(\d+)\./, (_, day) => `.${Number(day) + 1}.`);
+  expect((await fetchPhoto(extendedUrl)).status).toBe(404);
+});

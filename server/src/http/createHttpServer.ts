@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import { limits, serverTimeHeader } from '@pov/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { redactError } from './redactError';
 import { registerDrain } from './registerDrain';
@@ -8,7 +8,13 @@ import { registerDrain } from './registerDrain';
 /** Long enough to upload a photo on a weak signal. */
 const requestTimeoutMs = 120_000;
 
-export async function createHttpServer(settings: Settings): Promise<FastifyInstance> {
+/** Built once. `@fastify/helmet` builds it again for each request. */
+const setSecurityHeaders = helmet({
+  // TLS ends at the operator's proxy, so the pages also work where the origin is plain HTTP.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
+
+export function createHttpServer(settings: Settings): FastifyInstance {
   const server = Fastify({
     bodyLimit: limits.jsonBytes,
     requestTimeout: requestTimeoutMs,
@@ -31,9 +37,8 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     reply.header(serverTimeHeader, Date.now());
     done(null, payload);
   });
-  await server.register(helmet, {
-    // TLS ends at the operator's proxy, so the pages also work where the origin is plain HTTP.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   return server;
 }

@@ -1,32 +1,30 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 import { createApiError } from '@pov/contract';
 import { createSigner as createTokenSigner, createVerifier } from 'fast-jwt';
 import type { Session } from '../db/createDatabase';
 
-interface TokenCodec<Claims extends Session> {
-  signToken(claims: Claims, expiresAtSeconds?: number): string;
-  /** Null for a token that is missing, forged, expired or signed for another purpose. */
-  verifyToken(token: string | undefined): Claims | null;
+/** The tokens carry no expiry, since the session's row decides that. */
+interface SessionTokens {
+  signToken(session: Session): string;
+  /** Null for a token that is missing or forged. */
+  verifyToken(token: string | undefined): Session | null;
 }
 
 export interface Signer {
   /** A keyed hash. Each `purpose` gives unrelated results. */
   computeKey(purpose: string, value: string): string;
-  /** These carry no expiry, since the session's row decides that. */
-  sessionTokens: TokenCodec<Session>;
-  photoGrants: TokenCodec<Session & { photoId: string }>;
+  sessionTokens: SessionTokens;
 }
 
-function createTokenCodec<Claims extends Session>(key: string): TokenCodec<Claims> {
+function createSessionTokens(key: string): SessionTokens {
   const sign = createTokenSigner({ key, algorithm: 'HS256', noTimestamp: true });
   const verify = createVerifier({ key, algorithms: ['HS256'] });
   return {
-    signToken: ({ userId, ...claims }, expiresAtSeconds) =>
-      sign({ ...claims, sub: userId, exp: expiresAtSeconds }),
+    signToken: ({ userId, sessionId }) => sign({ sessionId, sub: userId }),
     verifyToken(token) {
       try {
-        const claims = verify(token ?? '') as Claims & { sub: string };
-        return { ...claims, userId: claims.sub };
+        const { sub, sessionId } = verify(token ?? '') as { sub: string; sessionId: string };
+        return { userId: sub, sessionId };
       } catch {
         return null;
       }
@@ -35,13 +33,10 @@ function createTokenCodec<Claims extends Session>(key: string): TokenCodec<Claim
 }
 
 export function createSigner(secret: string): Signer {
+  const secretKey = createSecretKey(secret, 'utf8');
   const computeKey = (purpose: string, value: string) =>
-    createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
-  return {
-    computeKey,
-    sessionTokens: createTokenCodec(computeKey('token', 'session')),
-    photoGrants: createTokenCodec(computeKey('token', 'photo')),
-  };
+    createHmac('sha256', secretKey).update(`${purpose}:${value}`).digest('base64url');
+  return { computeKey, sessionTokens: createSessionTokens(computeKey('token', 'session')) };
 }
 
 export function readBearerSession(signer: Signer, authorization: string | undefined): Session {

@@ -5,8 +5,6 @@ import type { Queries, Session } from '../db/createDatabase';
 export interface RequestContext<Name extends EndpointName> {
   input: Input<Name>;
   session: (typeof endpoints)[Name]['access'] extends 'public' ? null : Session;
-  /** An IPv4 address or an IPv6 /64. */
-  clientAddress: string;
   reply: FastifyReply;
   /** One transaction as the caller. Each one first checks the endpoint's `access`. */
   runTransaction: <Result>(callback: (db: Queries) => Promise<Result>) => Promise<Result>;

@@ -1,6 +1,8 @@
 const sensitivePatterns = [
-  // A session token or photo grant.
+  // A session token.
   /eyJ[\w-]+\.[\w-]+\.[\w-]*/g,
+  // A photo grant.
+  /(?<=grant=)[\w.-]+/g,
   // An email address, or a URL with a password.
   /\S+@\S+/g,
   // A phone number or sign-in code. Digits inside a UUID stay.

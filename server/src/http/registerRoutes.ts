@@ -61,8 +61,7 @@ function registerRoute(
       const runTransaction = <Result>(callback: (db: Queries) => Promise<Result>) =>
         database.runRequest(session, endpoint.access, callback);
       const input = parseInput(endpoint, request);
-      const clientAddress = normalizeClientAddress(request.ip);
-      const context = { input, session, clientAddress, reply, runTransaction };
+      const context = { input, session, reply, runTransaction };
       const output = await route.handleRequest(context as never);
       return endpoint.output ? output : reply.code(204).send();
     },

@@ -4,7 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { afterAll, afterEach, expect } from 'vitest';
 import { previewViteConfig } from '../../../dev/preview/viteConfig';
 import { launchChromium } from '../../../dev/scripts/launchChromium';
-import { webApps } from '../../../dev/server/serveWebApps';
+import { inlineScriptRouteOptions, webApps } from '../../../dev/server/serveWebApps';
 import { setUpWorld } from '../../support/setUpWorld';
 import { storeSession } from './storeSession';
 
@@ -13,7 +13,7 @@ async function serveBuiltWebApps(server) {
   await server.register(fastifyStatic, { root, wildcard: false });
   for (const { config, entries } of webApps) {
     // The console and the public pages keep their content security policy. The preview has none.
-    const routeOptions = config === previewViteConfig ? { helmet: false } : {};
+    const routeOptions = config === previewViteConfig ? inlineScriptRouteOptions : {};
     for (const [file, paths] of Object.entries(entries)) {
       const html = await readFile(join(root, config.base, file));
       for (const path of paths)

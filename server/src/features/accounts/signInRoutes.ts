@@ -10,6 +10,7 @@ import {
   type RequestContext,
   type Route,
 } from '../../http/defineRoute';
+import { normalizeClientAddress } from '../../http/normalizeClientAddress';
 import { computeContactKey } from './contactKeys';
 import { sendSignInCode } from './sendSignInCode';
 
@@ -51,7 +52,8 @@ export function createSignInRoutes(services: Services): Route[] {
   }
 
   return [
-    defineManualRoute('requestSignInCode', async ({ input, clientAddress, runTransaction }) => {
+    defineManualRoute('requestSignInCode', async ({ input, reply, runTransaction }) => {
+      const clientAddress = normalizeClientAddress(reply.request.ip);
       const contact = readContact(input);
       if (contact.kind === 'phone' && !settings.smsCountries.includes(contact.country ?? '')) {
         throw createApiError('sms_country_unsupported');

@@ -3,7 +3,7 @@ import { bulkhead } from 'cockatiel';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 import { defineManualRoute, type Route } from '../../http/defineRoute';
-import { buildStoreKey } from './addresses';
+import { buildStoreKey, verifyPhotoGrant } from './addresses';
 import { derivePhotoId } from './derivePhotoId';
 import { encodePhoto } from './encodePhoto';
 
@@ -33,10 +33,10 @@ export function createPhotoRoutes({ database, ports, signer }: Services): Route[
     }),
 
     defineManualRoute('getPhoto', async ({ input: { photoId, grant, size = 'full' }, reply }) => {
-      const claims = signer.photoGrants.verifyToken(grant);
-      if (claims?.photoId !== photoId) throw createApiError('not_found');
+      const session = verifyPhotoGrant(signer, photoId, grant);
+      if (!session) throw createApiError('not_found');
       await database
-        .runRequest(claims, 'account', (db) =>
+        .runRequest(session, 'account', (db) =>
           db.queryRow(sql`select id from photos where id = ${photoId}`),
         )
         .catch((error: unknown) => {
