@@ -42,8 +42,10 @@ test('the request role owns nothing and cannot bypass row-level security', async
 });
 
 test.each([
-  'select count_yes from asks',
-  'update asks set count_yes = 9',
+  'select count_yes from tallies',
+  'select from asks_with_access',
+  'select from visible_people',
+  'update tallies set count_yes = 9',
   'update balances set points = 9',
   'update users set is_pro = true',
   'delete from votes',

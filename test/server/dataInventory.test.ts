@@ -12,6 +12,7 @@ const world = await setUpWorld();
 /** A new table must be read by an `exported_*` view, or be listed here with the reason. */
 const unexportedTables = {
   case_evidence: "Holds other people's messages, and would reveal an open case.",
+  deleted_circles: 'A queue.',
   deleted_messages: 'Ids of messages, with no author.',
   migrations: 'No user data.',
   moderation_cases: 'Would reveal an open case.',

@@ -50,8 +50,9 @@ test("nobody opens another user's notification", async () => {
 test('each milestone is notified once, also when the count reaches it again', async () => {
   const ask = await world.createAsk(user);
   await world.query(
-    `select notify_vote_milestone(jsonb_populate_record(asks, jsonb_build_object('count_yes', vote_count)))
-     from asks, generate_series(1, 2500) vote_count, generate_series(1, 2) repetition where id = $1`,
+    `select notify_vote_milestone(asks, jsonb_populate_record(tallies, jsonb_build_object('count_yes', vote_count)))
+     from asks join tallies on ask_id = id, generate_series(1, 2500) vote_count, generate_series(1, 2) repetition
+     where id = $1`,
     [ask.id],
   );
   const rows = await world.query(

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { limits } from '@pov/contract';
 import { expect, test, vi } from 'vitest';
+import { beginTransaction } from '../support/beginTransaction';
 import { addCartItem } from '../support/circles';
 import { searchPhotoStore } from '../support/privacy';
 import { setUpWorld } from '../support/setUpWorld';
@@ -127,4 +129,37 @@ test("an upload that finishes after its account's purge leaves no file behind", 
   await purgeAfter('1 hour');
 
   expect(await countPhotoParts(putSpy.mock.calls[0][0].slice(0, 36))).toEqual(purged);
+});
+
+function insertMessages(circle, messageCount) {
+  return world.query(
+    `insert into messages (id, circle_id, author_id, body)
+     select gen_random_uuid(), $1, $2, 'Hello' from generate_series(1, $3)`,
+    [circle.id, user.id, messageCount],
+  );
+}
+
+test("a deleted circle's messages are purged, and other circles' stay", async () => {
+  const deletedCircle = await world.insertCircle(user);
+  const keptCircle = await world.insertCircle(user);
+  await insertMessages(deletedCircle, 2500);
+  await insertMessages(keptCircle, 1);
+  await user.api.deleteCircle({ circleId: deletedCircle.id });
+  await world.waitForJobs();
+
+  expect(await world.query('select circle_id from messages')).toEqual([
+    { circle_id: keptCircle.id },
+  ]);
+});
+
+test("a deleted circle's id is refused until its messages are purged", async () => {
+  const id = randomUUID();
+  const purgeLock = await beginTransaction(world);
+  await purgeLock.query('select lock_purge_step()');
+  await user.api.createCircle({ id, name: 'First' });
+  await user.api.deleteCircle({ circleId: id });
+
+  await expect(user.api.createCircle({ id, name: 'Second' })).rejects.toMatchObject({
+    code: 'id_in_use',
+  });
 });

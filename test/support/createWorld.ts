@@ -248,8 +248,8 @@ export function createWorld({ serverUrl, databaseUrl, directory, signer = undefi
   /** Asks whose counts differ from their vote rows, and balances that differ from their ledger. */
   function listInconsistencies() {
     return query(`
-      select 'ask' as kind, id from asks
-      where (count_yes, count_no, count_a, count_b) <> (
+      select 'ask' as kind, id from asks left join tallies on ask_id = id
+      where ask_id is null or (count_yes, count_no, count_a, count_b) <> (
         select count(*) filter (where choice = 'yes'), count(*) filter (where choice = 'no'),
                count(*) filter (where choice = 'a'), count(*) filter (where choice = 'b')
         from votes where ask_id = asks.id)

@@ -18,9 +18,10 @@ const deadlockRetryCount = 10;
 /** Any other file holds functions and triggers, and loads in phase 1. */
 const loadPhases: Record<string, number> = {
   'beforeReload.sql': 0,
-  'views.sql': 2,
-  'policies.sql': 3,
-  'afterReload.sql': 4,
+  'rules.sql': 2,
+  'views.sql': 3,
+  'policies.sql': 4,
+  'afterReload.sql': 5,
 };
 
 /** Every SQL file under `src/`, by phase and then by path. */

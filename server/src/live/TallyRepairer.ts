@@ -42,9 +42,10 @@ export class TallyRepairer {
       const versions = entries.map(([, version]) => version);
       await this.db.execute(sql`
         select publish_tallies(array(
-          select id
-          from unnest(${askIds}::uuid[], ${versions}::bigint[]) sent (id, version) join asks using (id)
-          where asks.version > sent.version))`);
+          select ask_id
+          from unnest(${askIds}::uuid[], ${versions}::bigint[]) sent (ask_id, version)
+          join tallies using (ask_id)
+          where tallies.version > sent.version))`);
     }
   }
 }

@@ -71,7 +71,10 @@ async function insertVotes(world, ask, viewers) {
      select gen_random_uuid(), $1, voter_id, 'yes' from unnest($2::uuid[]) voter_id`,
     [ask.id, listIds(viewers)],
   );
-  await world.query('update asks set count_yes = $2 where id = $1', [ask.id, viewers.length]);
+  await world.query('update tallies set count_yes = $2 where ask_id = $1', [
+    ask.id,
+    viewers.length,
+  ]);
 }
 
 async function insertProRequests(world, ask, viewers) {

@@ -74,7 +74,8 @@ export async function observeAsks(world, viewer, asks) {
     listAllItems(world, viewer, '/api/notifications'),
     world.queryAs(
       viewer,
-      'select id, count_yes as "countYes" from ask_details where id = any ($1)',
+      `select id, (select fields -> 'countYes' from get_ask_details(id)) as "countYes"
+       from asks where id = any ($1)`,
       [asks.map(({ id }) => id)],
     ),
     world.queryAs(viewer, 'select id from photos where id = any ($1)', [

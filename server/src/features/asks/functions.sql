@@ -7,6 +7,14 @@ create function is_choice_of_kind(p_choice text, p_kind text) returns boolean
 language sql immutable
 return case p_kind when 'single' then p_choice in ('yes', 'no') else p_choice in ('a', 'b') end;
 
+-- No row where the request's user may not see the ask.
+create function get_ask_details(p_ask_id uuid)
+returns table (fields json, photo_a_id uuid, photo_b_id uuid)
+language plpgsql stable rows 1 security definer set search_path from current as $$
+begin
+  return query select ask.fields, ask.photo_a_id, ask.photo_b_id from ask_details ask where id = p_ask_id;
+end $$;
+
 -- Locks an ask that the request's user owns. Asks are always locked before balances.
 create function lock_own_ask(p_ask_id uuid) returns asks language plpgsql as $$
 declare

@@ -9,11 +9,11 @@ export const asksFeature: Feature = {
   topicRules: {
     ask: {
       isAllowed: sql`is_ask_visible(user_id, subject_id)`,
-      snapshot: sql`(select build_tally_event(asks, false) from asks where id = subject_id)`,
+      snapshot: sql`get_tally_event(subject_id, false)`,
     },
     tally: {
-      isAllowed: sql`get_ask_access_by_id(user_id, subject_id) = 'split'`,
-      snapshot: sql`(select build_tally_event(asks, true) from asks where id = subject_id)`,
+      isAllowed: sql`get_ask_access(user_id, subject_id) = 'split'`,
+      snapshot: sql`get_tally_event(subject_id, true)`,
     },
   },
 };

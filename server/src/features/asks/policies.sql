@@ -4,14 +4,13 @@ create policy shown_in_ask on photos for select using (
   (state = 'approved' or owner_id = current_user_id())
   and exists (select from asks where photo_a_id = photos.id or photo_b_id = photos.id));
 
--- The counts are left out: `get_visible_counts` gives them to those who may see the split.
+-- `tallies` has no grant: `get_ask_details` gives the counts to those who may see the split.
 grant select (
   id, position, owner_id, question, kind, photo_a_id, photo_b_id, photo_aspect_ratio, audience,
   circle_id, city, state, live_at, live_position, ends_at, boosted_until, decision, removal_reason,
-  version, created_at
+  created_at
 ) on asks to app_request;
 
-grant select on ask_details to app_request;
 grant execute on function
-  create_ask, decide, open_ask_to_everyone, delete_ask, get_current_state, get_visible_counts
+  create_ask, decide, open_ask_to_everyone, delete_ask, get_current_state, get_ask_details
 to app_request;

@@ -4,19 +4,20 @@ import type { Queries, Session } from '../../db/createDatabase';
 import type { Signer } from '../../http/createSigner';
 import { buildPhotoUrl } from '../photos/addresses';
 
-/** A row of the `ask_details` view. */
-export type AskRow = Omit<Ask, 'photoAUrl' | 'photoBUrl'> & {
+/** A row of `get_ask_details`. */
+export interface AskRow {
+  fields: Omit<Ask, 'photoAUrl' | 'photoBUrl'>;
   photoAId: string;
   photoBId: string | null;
-};
+}
 
 function presentAsk(signer: Signer, session: Session, row: AskRow): Ask {
-  const { photoAId, photoBId, removalReason, ...fields } = row;
+  const { fields, photoAId, photoBId } = row;
   return {
     ...fields,
     photoAUrl: buildPhotoUrl(signer, session, photoAId),
     photoBUrl: photoBId && buildPhotoUrl(signer, session, photoBId),
-    removalReason: removalReason && describeModerationReason(removalReason),
+    removalReason: fields.removalReason && describeModerationReason(fields.removalReason),
   };
 }
 
@@ -29,6 +30,6 @@ export async function readAsk(
   { db, session }: { db: Queries; session: Session },
   askId: string,
 ): Promise<Ask> {
-  const row = await db.queryRow<AskRow>(sql`select * from ask_details where id = ${askId}`);
+  const row = await db.queryRow<AskRow>(sql`select * from get_ask_details(${askId})`);
   return presentAsk(signer, session, row);
 }

@@ -21,7 +21,7 @@ export function createAskRoutes({ signer }: Services): Route[] {
     defineRoute('listOwnAsks', async ({ db, session, input }) => {
       const query = sql`
         select ask_details.*, asks.position
-        from asks, lateral (select * from ask_details where id = asks.id offset 0) ask_details
+        from asks, get_ask_details(asks.id) ask_details
         where asks.owner_id = current_user_id()`;
       return presentAskPage(signer, session, await queryPage<AskRow>(db, query, input.cursor));
     }),

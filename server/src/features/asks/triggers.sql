@@ -1,17 +1,15 @@
--- Whatever changes an ask's state, time or audience gets these effects without asking for them.
-
-create function increment_ask_version() returns trigger language plpgsql as $$
+create function insert_tally() returns trigger language plpgsql as $$
 begin
-  new.version := old.version + 1;
-  return new;
+  insert into tallies (ask_id) values (new.id);
+  return null;
 end $$;
 
-create trigger increment_version
-before update of state, ends_at, boosted_until, audience, circle_id on asks
-for each row execute function increment_ask_version();
+create trigger insert_tally after insert on asks for each row execute function insert_tally();
 
+-- Whatever changes an ask's state, time or audience gets these effects without asking for them.
 create function publish_ask_change() returns trigger language plpgsql as $$
 begin
+  update tallies set version = version + 1 where ask_id = new.id;
   perform publish_change('user_' || new.owner_id, 'ownAsks');
   perform publish_change('user_' || new.owner_id, 'ask', new.id);
 
@@ -23,8 +21,8 @@ begin
     perform recheck_topic_sockets('ask_' || new.id);
   end if;
 
-  perform publish_event('ask_' || new.id, build_tally_event(new, false));
-  perform publish_event('tally_' || new.id, build_tally_event(new, true));
+  perform publish_event('ask_' || new.id, get_tally_event(new.id, false));
+  perform publish_event('tally_' || new.id, get_tally_event(new.id, true));
   return null;
 end $$;
 

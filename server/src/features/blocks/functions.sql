@@ -7,7 +7,9 @@ begin
 
   perform lock_relationships(current_user_id(), p_user_id);
   -- Someone who blocked first can be blocked back, or they could unblock, write and block again.
-  if not can_view_person(p_user_id) and not is_blocked(current_user_id(), p_user_id) then
+  if not can_view_person(p_user_id)
+    and p_user_id not in (select * from list_blocked_ids(current_user_id()))
+  then
     perform raise_refusal('not_found');
   end if;
 

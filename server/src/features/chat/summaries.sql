@@ -12,8 +12,10 @@ create function count_unread_messages(p_circle_id uuid, p_last_read_position big
 language plpgsql stable as $$
 begin
   return (
-    select count(*) from list_recent_messages(p_circle_id, p_last_read_position) message
-    where author_id <> current_user_id() and can_view_message(message));
+    select count(*)
+    from list_recent_messages(p_circle_id, p_last_read_position),
+      list_circle_content_viewer_ids(p_circle_id, author_id, 'message', id) viewer_id
+    where viewer_id = (select current_user_id()) and author_id <> viewer_id);
 end $$;
 
 create function build_last_message(p_circle_id uuid) returns json language plpgsql stable as $$

@@ -10,13 +10,21 @@ begin
 end $$;
 
 -- The rule for a message, a poll and a cart item. `p_target_type` is its type in a report.
+create function list_circle_content_viewer_ids(
+  p_circle_id uuid, p_author_id uuid, p_target_type text, p_id uuid
+) returns setof uuid language sql stable as $$
+  select viewer_id from circle_members join visible_people on viewer_id = user_id
+  where circle_id = p_circle_id and person_id = p_author_id
+    and not exists (select from list_reported_ids(viewer_id, p_target_type) id where id = p_id);
+$$;
+
 create function can_view_circle_content(
   p_circle_id uuid, p_author_id uuid, p_target_type text, p_id uuid
 ) returns boolean language plpgsql stable security definer set search_path from current as $$
 begin
-  return is_circle_member(current_user_id(), p_circle_id)
-     and is_person_visible(current_user_id(), p_author_id)
-     and not is_reported_by(current_user_id(), p_target_type, p_id);
+  return exists (
+    select from list_circle_content_viewer_ids(p_circle_id, p_author_id, p_target_type, p_id) viewer_id
+    where viewer_id = current_user_id());
 end $$;
 
 create function lock_circle(p_circle_id uuid) returns circles language sql as $$
@@ -102,7 +110,10 @@ begin
   insert into circles (id, owner_id, name) values (p_id, current_user_id(), p_name)
   on conflict (id) do nothing;
 
-  if found then
+  -- A circle with a deleted one's id would show the messages that are not purged yet.
+  if exists (select from deleted_circles where id = p_id) then
+    perform raise_refusal('id_in_use');
+  elsif found then
     perform add_own_membership(p_id, 'owner');
   elsif not exists (select from circles where id = p_id and owner_id = current_user_id()) then
     perform raise_refusal('id_in_use');

@@ -87,7 +87,7 @@ export function createCircleRoutes({ signer }: Services): Route[] {
     defineCircleRoute('listCircleAsks', async ({ db, session, input }) => {
       const query = sql`
         select ask_details.*, asks.position
-        from asks, lateral (select * from ask_details where id = asks.id offset 0) ask_details
+        from asks, get_ask_details(asks.id) ask_details
         where asks.circle_id = ${input.circleId} and asks.state <> 'removed'`;
       return presentAskPage(signer, session, await queryPage<AskRow>(db, query, input.cursor));
     }),

@@ -28,6 +28,8 @@ create function prepare_circle_deletion() returns trigger language plpgsql as $$
 begin
   perform close_circle_asks(old.id);
   delete from notifications where circle_id = old.id and is_circle_activity(type);
+  insert into deleted_circles values (old.id);
+  perform queue_purge();
   return old;
 end $$;
 

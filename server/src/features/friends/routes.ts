@@ -48,7 +48,7 @@ export function createFriendRoutes({ signer }: Services): Route[] {
     defineRoute('listPersonAsks', async ({ db, session, input }) => {
       const query = sql`
         select ask_details.*, asks.live_position as position
-        from asks, lateral (select * from ask_details where id = asks.id offset 0) ask_details
+        from asks, get_ask_details(asks.id) ask_details
         where asks.owner_id = ${input.userId} and asks.state = 'live'`;
       return presentAskPage(signer, session, await queryPage<AskRow>(db, query, input.cursor));
     }),

@@ -1,11 +1,14 @@
 -- What other features ask about reports
 
+create function list_reported_ids(p_user_id uuid, p_target_type text) returns setof uuid
+language sql stable as $$
+  select target_id from reports where reporter_id = p_user_id and target_type = p_target_type;
+$$;
+
 create function is_reported_by(p_user_id uuid, p_target_type text, p_target_id uuid)
 returns boolean language plpgsql stable as $$
 begin
-  return exists (
-    select from reports
-    where reporter_id = p_user_id and target_id = p_target_id and target_type = p_target_type);
+  return exists (select from list_reported_ids(p_user_id, p_target_type) id where id = p_target_id);
 end $$;
 
 create function has_reported(p_target_type text, p_target_id uuid) returns boolean

@@ -56,7 +56,7 @@ begin
   perform publish_change('user_' || user_id, 'notifications')
   from notifications where actor_id = own_id group by user_id;
 
-  perform graphile_worker.add_job('purge_deleted_data', job_key => 'purge_deleted_data');
+  perform queue_purge();
 end $$;
 
 -- True once the account is deleted, whether or not it has been purged.

@@ -1,9 +1,36 @@
 -- The steps of the `purge_deleted_data` job. Each call is one short transaction.
 
+-- It has no job key, whose row lock could deadlock with the caller's later locks.
+create function queue_purge() returns void language plpgsql as $$
+begin
+  perform graphile_worker.add_job('purge_deleted_data');
+end $$;
+
 -- Runs of the job can overlap, and their steps lock the same rows in different orders.
 create function lock_purge_step() returns void language sql as $$
   select pg_advisory_xact_lock(hashtext('purge_deleted_data'));
 $$;
+
+-- Deletes one slice of a deleted circle's messages. Returns the number of circles that it found, 0 or 1.
+create function purge_circle_messages() returns integer language plpgsql as $$
+declare
+  slice_size constant integer := 2000;
+  deleted_circle_id uuid;
+begin
+  perform lock_purge_step();
+  select id into deleted_circle_id from deleted_circles limit 1;
+  if not found then
+    return 0;
+  end if;
+
+  -- Newest first, so that no reply is rewritten for the loss of its quote.
+  delete from messages where id = any (array(
+    select id from messages where circle_id = deleted_circle_id order by position desc limit slice_size));
+  if not found then
+    delete from deleted_circles where id = deleted_circle_id;
+  end if;
+  return 1;
+end $$;
 
 -- Deletes one slice of the user's votes, which lowers the counts. Returns how many.
 create function purge_votes_of_user(p_user_id uuid) returns integer language plpgsql as $$

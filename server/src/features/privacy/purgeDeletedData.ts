@@ -44,6 +44,7 @@ async function deletePhotoFiles(db: Queries, photoStore: PhotoStore): Promise<vo
 export async function purgeDeletedData({ database, ports, reportError }: Services): Promise<void> {
   const db = database.system;
   await purgeAsks(db);
+  await runAllSlices(db, sql`select purge_circle_messages()`);
 
   const users = await db.queryRows<{ id: string }>(
     sql`select id from users where status = 'deleted'`,

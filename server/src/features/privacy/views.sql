@@ -27,7 +27,7 @@ select
   position as sort_key, id, question, kind, photo_a_id, photo_b_id, audience, circle_id, city,
   duration_minutes, state, decision, removal_reason, count_yes, count_no, count_a, count_b,
   live_at, ends_at, boosted_until, deleted_at, created_at
-from asks where owner_id = current_user_id();
+from asks join tallies on ask_id = id where owner_id = current_user_id();
 
 create view exported_votes as
 select position as sort_key, id, ask_id, choice, reason, reason_state, correct, created_at

@@ -1,14 +1,13 @@
--- Who may see a person and who may see an ask. Feeds, details, votes, photos, sockets,
--- notifications and Pro requests all ask these functions.
+-- The parts of the rules in rules.sql, and the functions that apply those rules.
 
 -- Relationships
 
-create function is_blocked(p_user_id uuid, p_other_id uuid) returns boolean
-language plpgsql stable as $$
-begin
-  return exists (select from blocks where blocker_id = p_user_id and blocked_id = p_other_id)
-      or exists (select from blocks where blocker_id = p_other_id and blocked_id = p_user_id);
-end $$;
+-- Those whom the user blocked, and those who blocked the user.
+create function list_blocked_ids(p_user_id uuid) returns setof uuid language sql stable as $$
+  select blocked_id from blocks where blocker_id = p_user_id
+  union all
+  select blocker_id from blocks where blocked_id = p_user_id;
+$$;
 
 create function list_friend_ids(p_user_id uuid) returns setof uuid language sql stable as $$
   select user_b from friendships where user_a = p_user_id and state = 'accepted'
@@ -20,6 +19,12 @@ create function are_friends(p_user_id uuid, p_other_id uuid) returns boolean
 language plpgsql stable as $$
 begin
   return exists (select from list_friend_ids(p_user_id) friend_id where friend_id = p_other_id);
+end $$;
+
+create function has_requested_friendship(p_user_id uuid, p_other_id uuid) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (select from friendships where user_a = p_user_id and user_b = p_other_id);
 end $$;
 
 create function is_circle_member(p_user_id uuid, p_circle_id uuid) returns boolean
@@ -43,10 +48,21 @@ begin
       or exists (select from list_circle_peer_ids(p_user_id) peer_id where peer_id = p_other_id);
 end $$;
 
+-- An id can occur more than once. PL/pgSQL keeps its plan apart from the caller's.
+create function list_connected_ids(p_user_id uuid) returns setof uuid language plpgsql stable as $$
+begin
+  return query
+    select * from list_friend_ids(p_user_id) union all select * from list_circle_peer_ids(p_user_id);
+end $$;
+
+create function list_voter_ids(p_ask_id uuid) returns setof uuid language sql stable as $$
+  select voter_id from votes where ask_id = p_ask_id;
+$$;
+
 create function has_voted(p_user_id uuid, p_ask_id uuid) returns boolean
 language plpgsql stable as $$
 begin
-  return exists (select from votes where ask_id = p_ask_id and voter_id = p_user_id);
+  return exists (select from list_voter_ids(p_ask_id) voter_id where voter_id = p_user_id);
 end $$;
 
 create function is_asked_pro(p_user_id uuid, p_ask_id uuid) returns boolean
@@ -70,112 +86,43 @@ begin
   return case when is_teen(person.birth_date, person.time_zone) then 'teen' else 'adult' end;
 end $$;
 
--- The person rule
-
-create function is_person_visible(p_viewer_id uuid, p_person_id uuid) returns boolean
-language plpgsql stable as $$
-declare
-  viewer_group text := get_active_age_group(p_viewer_id);
-  person_group text := get_active_age_group(p_person_id);
-begin
-  if viewer_group is null or person_group is null or is_blocked(p_viewer_id, p_person_id) then
-    return false;
-  elsif person_group = 'adult' or viewer_group = 'teen' then
-    return true;
-  end if;
-  -- An adult sees a teen only if they are connected, or the teen has sent them a friend request.
-  return are_connected(p_viewer_id, p_person_id)
-      or exists (select from friendships where user_a = p_person_id and user_b = p_viewer_id);
-end $$;
-
--- The ask rule
-
--- Whether a circle's ask shows a cart photo whose uploader the viewer may not see, or whose cart
--- item they reported.
-create function has_hidden_cart_photo(p_viewer_id uuid, p_ask asks) returns boolean
-language plpgsql stable as $$
+-- Whether either photo is a cart's whose uploader the viewer may not see, or whose item they reported.
+create function has_hidden_cart_photo(p_viewer_id uuid, p_photo_a_id uuid, p_photo_b_id uuid)
+returns boolean language plpgsql stable as $$
 begin
   return exists (
     select from photos left join cart_items on cart_items.photo_id = photos.id
-    where photos.id in (p_ask.photo_a_id, p_ask.photo_b_id)
+    where photos.id in (p_photo_a_id, p_photo_b_id)
       and photos.circle_id is not null
       and (
         not is_person_visible(p_viewer_id, photos.owner_id)
         or is_reported_by(p_viewer_id, 'cartItem', cart_items.id)));
 end $$;
 
--- Whether the ask is addressed to the viewer, whatever its state.
-create function is_in_ask_audience(p_viewer_id uuid, p_ask asks) returns boolean
+-- The rules for one viewer and one subject
+
+create function is_person_visible(p_viewer_id uuid, p_person_id uuid) returns boolean
 language plpgsql stable as $$
-declare
-  viewer_group text := get_active_age_group(p_viewer_id);
-  owner_group text := get_active_age_group(p_ask.owner_id);
-  -- False for everyone once the owner of a teen's ask is 18, which closes it to all strangers.
-  is_age_peer boolean :=
-    viewer_group = owner_group and p_ask.is_posted_by_teen = (owner_group = 'teen');
 begin
-  if viewer_group is null or owner_group is null then
-    return false;
-  elsif p_viewer_id = p_ask.owner_id then
-    return true;
-  elsif is_blocked(p_viewer_id, p_ask.owner_id) or is_reported_by(p_viewer_id, 'ask', p_ask.id) then
-    return false;
-  elsif not is_age_peer and not are_connected(p_viewer_id, p_ask.owner_id) then
-    return false;
-  elsif p_ask.audience = 'everyone' then
-    return true;
-  elsif p_ask.audience = 'circle' then
-    return is_circle_member(p_viewer_id, p_ask.circle_id)
-      and not has_hidden_cart_photo(p_viewer_id, p_ask);
-  elsif p_ask.audience = 'friends' and are_friends(p_viewer_id, p_ask.owner_id) then
-    return true;
-  elsif p_ask.audience = 'nearby' and viewer_group = 'adult' then
-    -- A voter who moves to another city still learns the outcome.
-    if (select city_id from users where id = p_viewer_id) = p_ask.city_id
-      or has_voted(p_viewer_id, p_ask.id)
-    then
-      return true;
-    end if;
-  end if;
-  return is_asked_pro(p_viewer_id, p_ask.id)
-     and (is_age_peer or are_friends(p_viewer_id, p_ask.owner_id));
+  return exists (select from visible_people where viewer_id = p_viewer_id and person_id = p_person_id);
 end $$;
 
--- 'split': the viewer sees the ask and its counts.
--- 'ask':   the viewer sees the ask without its counts.
--- 'ended': the viewer sees nothing, but a late vote is told that the ask ended.
--- 'none':  the ask does not exist for the viewer.
-create function get_ask_access(p_viewer_id uuid, p_ask asks) returns text
+create function is_in_ask_audience(p_viewer_id uuid, p_ask_id uuid) returns boolean
 language plpgsql stable as $$
 begin
-  if p_ask.deleted_at is not null or not is_in_ask_audience(p_viewer_id, p_ask) then
-    return 'none';
-  elsif p_viewer_id = p_ask.owner_id then
-    return 'split';
-  elsif p_ask.state in ('pending', 'removed') or p_ask.live_at is null then
-    return 'none';
-  elsif has_voted(p_viewer_id, p_ask.id) then
-    return 'split';
-  elsif get_current_state(p_ask.state, p_ask.ends_at) = 'live' then
-    return 'ask';
-  elsif are_connected(p_viewer_id, p_ask.owner_id) or is_asked_pro(p_viewer_id, p_ask.id) then
-    return 'split';
-  end if;
-  return 'ended';
+  return exists (select from addressed_asks where viewer_id = p_viewer_id and id = p_ask_id);
 end $$;
 
-create function get_ask_access_by_id(p_viewer_id uuid, p_ask_id uuid) returns text
+create function get_ask_access(p_viewer_id uuid, p_ask_id uuid) returns text
 language plpgsql stable as $$
-declare
-  ask asks;
 begin
-  select * into ask from asks where id = p_ask_id;
-  return get_ask_access(p_viewer_id, ask);
+  return coalesce(
+    (select access from asks_with_access where viewer_id = p_viewer_id and id = p_ask_id), 'none');
 end $$;
 
 create function is_ask_visible(p_viewer_id uuid, p_ask_id uuid) returns boolean
 language sql stable
-return get_ask_access_by_id(p_viewer_id, p_ask_id) in ('ask', 'split');
+return get_ask_access(p_viewer_id, p_ask_id) in ('ask', 'split');
 
 -- The same rules for the request's own user, as policies call them
 

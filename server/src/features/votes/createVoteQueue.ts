@@ -22,9 +22,9 @@ interface VoteOutcome {
 
 const queueOptions = {
   // Larger batches save little on commits, and leave this process idle while it waits for them.
-  maxBatchSize: 20,
-  // Batches on different asks run in parallel. On one ask, the second starts as the first commits.
-  concurrency: 2,
+  maxBatchSize: 16,
+  // Batches on different asks run in parallel. On one ask, the next starts as the previous commits.
+  concurrency: 3,
 };
 
 /** Votes that arrive during a commit share the next one. A lone vote waits for nothing. */

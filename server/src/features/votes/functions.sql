@@ -17,10 +17,11 @@ declare
   ask asks;
   access text;
   vote votes;
+  tally tallies;
   balance_points integer;
 begin
   select * into ask from asks where id = p_ask_id for no key update;
-  access := get_ask_access(voter, ask);
+  access := get_ask_access(voter, p_ask_id);
 
   if access = 'none' then
     perform raise_refusal('not_found');
@@ -31,17 +32,17 @@ begin
       perform raise_refusal('wrong_choice_kind');
     end if;
 
-    insert into votes (id, ask_id, voter_id, choice, reason, reason_state)
-    values (p_id, ask.id, voter, p_choice, p_reason, p_reason_state)
+    insert into votes (id, ask_id, ask_position, voter_id, choice, reason, reason_state)
+    values (p_id, ask.id, ask.live_position, voter, p_choice, p_reason, p_reason_state)
     on conflict (id) do nothing
     returning * into vote;
     if not found then
       perform raise_refusal('id_in_use');
     end if;
 
-    ask := add_to_count(ask.id, p_choice, 1);
+    tally := add_to_count(ask.id, p_choice, 1);
     balance_points := award_vote(vote);
-    perform notify_vote_milestone(ask);
+    perform notify_vote_milestone(ask, tally);
     if p_reason is not null then
       perform publish_change('user_' || ask.owner_id, 'reasons', ask.id);
     end if;
@@ -52,27 +53,28 @@ begin
     elsif vote.id <> p_id then
       perform raise_refusal('already_voted');
     end if;
+    select * into tally from tallies where ask_id = ask.id;
     select points into balance_points from balances where user_id = voter;
   end if;
 
   return json_build_object(
-    'vote', build_vote(vote), 'split', build_tally(ask, true), 'points', balance_points);
+    'vote', build_vote(vote), 'split', build_tally(ask, tally, true), 'points', balance_points);
 end $$;
 
-create function add_to_count(p_ask_id uuid, p_choice text, p_delta integer) returns asks
+create function add_to_count(p_ask_id uuid, p_choice text, p_delta integer) returns tallies
 language plpgsql as $$
 declare
-  ask asks;
+  tally tallies;
 begin
-  update asks set
+  update tallies set
     count_yes = count_yes + p_delta * (p_choice = 'yes')::integer,
     count_no = count_no + p_delta * (p_choice = 'no')::integer,
     count_a = count_a + p_delta * (p_choice = 'a')::integer,
     count_b = count_b + p_delta * (p_choice = 'b')::integer,
     version = version + 1
-  where id = p_ask_id
-  returning * into ask;
-  return ask;
+  where ask_id = p_ask_id
+  returning * into tally;
+  return tally;
 end $$;
 
 -- Counts the vote for its voter and pays it, up to the cap of the UTC day. Returns the balance.

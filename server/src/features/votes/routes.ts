@@ -44,7 +44,7 @@ export function createVoteRoutes(services: Services): Route[] {
     defineRoute('listVotedAsks', async ({ db, session, input }) => {
       const query = sql`
         select ask_details.*, votes.position
-        from votes, lateral (select * from ask_details where id = votes.ask_id offset 0) ask_details
+        from votes, get_ask_details(votes.ask_id) ask_details
         where voter_id = current_user_id()`;
       return presentAskPage(
         services.signer,
