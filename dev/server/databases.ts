@@ -1,5 +1,5 @@
-import { userInfo } from 'node:os';
 import pg from 'pg';
+import { getDefaultDatabaseUser } from '../../server/src/db/connection';
 
 const localServerUrl = 'postgres://127.0.0.1:5432/postgres';
 
@@ -7,7 +7,7 @@ const localServerUrl = 'postgres://127.0.0.1:5432/postgres';
 export function getServerUrl(): string {
   const url = new URL(process.env.DATABASE_URL || localServerUrl);
   if (!url.username && !url.searchParams.has('user')) {
-    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
+    url.searchParams.set('user', getDefaultDatabaseUser());
   }
   return url.href;
 }

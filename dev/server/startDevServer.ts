@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { flagDefaults } from '@pov/contract';
-import { createServer, type Ports } from '@pov/server';
+import { createServer, disabledMonitor, type Ports } from '@pov/server';
 import { seedOnce } from '../seed/seedOnce';
 import { createDiskPhotoStore } from './createDiskPhotoStore';
 import { createLocalMessageSender } from './createLocalMessageSender';
@@ -41,10 +40,9 @@ export async function startDevServer({ databaseUrl, dataDirectory, port }: DevSe
     photoScreen: { screenPhoto: () => Promise.resolve('unsure') },
     pushSender: createLocalPushSender(databaseUrl),
     monitor: {
-      captureEvent: () => undefined,
+      ...disabledMonitor,
       // The server logs its own errors.
       captureError: (error, source) => source === 'app' && console.error(error),
-      isFlagEnabled: (flag) => Promise.resolve(flagDefaults[flag]),
     },
   };
 

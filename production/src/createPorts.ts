@@ -1,6 +1,10 @@
-import { flagDefaults } from '@pov/contract';
-import type { MessageSender, Monitor, PhotoScreen, Ports, PushSender } from '@pov/server';
-import { noop } from 'es-toolkit';
+import {
+  disabledMonitor,
+  type MessageSender,
+  type PhotoScreen,
+  type Ports,
+  type PushSender,
+} from '@pov/server';
 import { createFcmPushSender } from './adapters/createFcmPushSender';
 import { createPostHogMonitor } from './adapters/createPostHogMonitor';
 import { createS3PhotoStore } from './adapters/createS3PhotoStore';
@@ -15,11 +19,6 @@ const classifierUrl = new URL('./scorePhoto.js', import.meta.url);
 const disabledSmsSender: MessageSender['sendSms'] = () => Promise.resolve('undeliverable');
 const disabledPushSender: PushSender = { sendPush: () => Promise.resolve({ status: 'rejected' }) };
 const manualPhotoScreen: PhotoScreen = { screenPhoto: () => Promise.resolve('unsure') };
-const disabledMonitor: Monitor = {
-  captureEvent: noop,
-  captureError: noop,
-  isFlagEnabled: (flag) => Promise.resolve(flagDefaults[flag]),
-};
 
 export async function createPorts(configuration: Configuration) {
   const { smtp, twilio, s3, fcm, postHog, photoScreening } = configuration;

@@ -1,7 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { flagDefaults } from '@pov/contract';
-import type { Ports } from '@pov/server';
+import { disabledMonitor, type Ports } from '@pov/server';
 import sharp from 'sharp';
 import { createDiskPhotoStore } from '../../dev/server/createDiskPhotoStore';
 import { createLocalPushSender } from '../../dev/server/createLocalPushSender';
@@ -25,10 +24,6 @@ export function createFakePorts(directory, databaseUrl): Ports {
     photoStore: createDiskPhotoStore(join(directory, 'photos')),
     photoScreen: { screenPhoto: screenByColor },
     pushSender: createLocalPushSender(databaseUrl),
-    monitor: {
-      captureEvent() {},
-      captureError() {},
-      isFlagEnabled: async (flag) => flagDefaults[flag],
-    },
+    monitor: { ...disabledMonitor },
   };
 }

@@ -31,12 +31,16 @@ types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 
+/** As in psql. pg itself reads only `USER`, which services and containers leave unset. */
+export function getDefaultDatabaseUser(): string {
+  return process.env.PGUSER || userInfo().username;
+}
+
 export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
   const config = parseIntoClientConfig(databaseUrl);
   return {
     ...config,
-    // As in psql. pg itself reads only `USER`, which services and containers leave unset.
-    user: config.user || process.env.PGUSER || userInfo().username,
+    user: config.user || getDefaultDatabaseUser(),
     options: `${config.options ?? ''} ${sessionOptions} ${keepAliveOptions}`,
     connectionTimeoutMillis: connectTimeoutMs,
     keepAlive: true,
