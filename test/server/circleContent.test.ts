@@ -142,6 +142,12 @@ describe('the cart', () => {
     expect(await listNotifications(author, 'circle_cart_rejection')).toHaveLength(1);
   });
 
+  test('each item notifies the other members', async () => {
+    await addCartItem(world, author, circleId);
+    await addCartItem(world, author, circleId);
+    expect(await listNotifications(member, 'circle_cart_item')).toHaveLength(2);
+  });
+
   test('a repeat adds one item', async () => {
     const { id, photoId } = await addCartItem(world, author, circleId);
     await addCartItem(world, author, circleId, { id, photoId });

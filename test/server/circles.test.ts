@@ -72,10 +72,13 @@ describe('invitations', () => {
     });
   });
 
-  test('several joins leave the owner one notification', async () => {
+  test('each join notifies the owner', async () => {
     await addMember(friend);
     await addMember(await world.createUser({ displayName: 'Omar' }));
-    expect(await listNotifications(owner, 'circle_')).toMatchObject([{ body: 'Omar joined.' }]);
+    expect(await listNotifications(owner, 'circle_')).toMatchObject([
+      { body: 'Omar joined.' },
+      { body: 'Test User joined.' },
+    ]);
   });
 
   test('only a friend can be invited', async () => {
@@ -246,6 +249,16 @@ describe('asks', () => {
       countYes: 1,
     });
     await expect(owner.api.getAsk({ askId: ask.id })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test("a leaver's unscreened ask stays hidden from the circle", async () => {
+    const { id: askId } = await world.createAsk(friend, {
+      audience: 'circle',
+      circleId,
+      verdict: 'unsure',
+    });
+    await friend.api.leaveCircle({ circleId });
+    await expect(owner.api.getAsk({ askId })).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test("a leaver's ask closes, and other asks stay live", async () => {

@@ -186,12 +186,26 @@ test('every voter is paid although the asker deletes their account during the se
   expect(await searchTables(world, [asker.id])).toEqual([]);
 });
 
-test("another member's ask that shows the user's cart photo goes too", async () => {
+/** An ask by `member` whose photo B is a cart photo of `user`. */
+async function createCartAsk() {
   const [user, member] = await world.createUsers(2);
   const { id: circleId } = await world.insertCircle(member, [user]);
   const photoAId = (await addCartItem(world, member, circleId)).photoId;
   const photoBId = (await addCartItem(world, user, circleId)).photoId;
   const ask = await world.createAsk(member, { photoAId, photoBId, audience: 'circle', circleId });
+  return { user, member, circleId, photoAId, photoBId, ask };
+}
+
+test("a member is told when their ask goes with the user's cart photo", async () => {
+  const { user, member } = await createCartAsk();
+  await deleteAndPurge(user);
+  expect((await member.api.listNotifications({})).items).toMatchObject([
+    { title: 'Your ask was removed', body: expect.stringContaining('came from the cart') },
+  ]);
+});
+
+test("another member's ask that shows the user's cart photo goes too", async () => {
+  const { user, member, circleId, photoAId, photoBId, ask } = await createCartAsk();
 
   await deleteAndPurge(user);
 

@@ -99,6 +99,13 @@ describe('choosing a Pro', () => {
     await expectProAvailable();
   });
 
+  test("a former member cannot ask the circle's Pros about their circle ask", async () => {
+    const { id: circleId } = await world.insertCircle(pro, [asker]);
+    ask = await createLiveAsk(world, asker, { audience: 'circle', circleId });
+    await asker.api.leaveCircle({ circleId });
+    await expectProUnavailable();
+  });
+
   test('a Pro can be asked about a closed ask', async () => {
     await world.closeAsk(ask);
     await expectProAvailable();

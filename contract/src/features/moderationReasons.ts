@@ -18,8 +18,8 @@ export type ReasonCode = keyof typeof reasonCodeLabels;
 export const reasonCodes = Object.keys(reasonCodeLabels) as ReasonCode[];
 export const reasonCodeField = createEnumField(reasonCodes);
 
-/** `screening` is the automatic photo check's reason, which no person can pick. */
-const reasonExplanations: Record<ReasonCode | 'screening', string> = {
+/** The last two are the server's own reasons, which no person can pick. */
+const reasonExplanations: Record<ReasonCode | 'screening' | 'deletedCartPhoto', string> = {
   body: "Remarks about someone's body aren't allowed.",
   comparesPeople: "Comparing or rating people isn't allowed.",
   noConsent: "Posting someone without their consent isn't allowed.",
@@ -31,6 +31,7 @@ const reasonExplanations: Record<ReasonCode | 'screening', string> = {
   spam: "Spam and scams aren't allowed.",
   other: 'It goes against our community rules.',
   screening: "The photo didn't pass our safety check.",
+  deletedCartPhoto: 'One of its photos came from the cart, and is no longer available.',
 };
 
 /** The sentence that tells a user why their content was removed or their account suspended. */

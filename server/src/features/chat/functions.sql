@@ -37,6 +37,26 @@ begin
   from circle_members where circle_id = p_circle_id and is_person_visible(user_id, p_author_id);
 end $$;
 
+-- A member has at most one chat notification per circle. A new message replaces that row, which
+-- causes a new push, unless the row is both recent and unread. The caller holds the circle's lock.
+create function notify_chat_members(p_circle_id uuid, p_author_id uuid)
+returns void language plpgsql as $$
+declare
+  minimum_interval constant interval := '5 minutes';
+  recipient_ids uuid[];
+begin
+  recipient_ids := array(
+    select unnest(list_circle_recipients(p_circle_id, p_author_id))
+    except
+    select user_id from notifications
+    where circle_id = p_circle_id and type = 'circle_message'
+      and not is_read and created_at > now() - minimum_interval);
+
+  delete from notifications
+  where circle_id = p_circle_id and type = 'circle_message' and user_id = any (recipient_ids);
+  perform notify_users(recipient_ids, 'circle_message', p_author_id, p_circle_id => p_circle_id);
+end $$;
+
 create function send_message(
   p_circle_id uuid, p_id uuid, p_body text, p_reply_to_id uuid, p_is_flagged boolean
 ) returns void language plpgsql security definer set search_path from current as $$
@@ -73,7 +93,7 @@ begin
       'type', 'message.received', 'room', 'circle_' || p_circle_id, 'message', build_message(message)),
     message.author_id);
   perform publish_chat_summaries(p_circle_id, message.author_id);
-  perform notify_circle_collapsed(p_circle_id, 'circle_message', message.author_id);
+  perform notify_chat_members(p_circle_id, message.author_id);
 end $$;
 
 create function delete_message(p_circle_id uuid, p_message_id uuid) returns void

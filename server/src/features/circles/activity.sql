@@ -36,24 +36,3 @@ create function notify_circle(
   select notify_users(
     list_circle_recipients(p_circle_id, p_actor_id), p_type, p_actor_id, p_ask_id, p_circle_id);
 $$;
-
--- For activity that comes in bursts. A member has at most one row of `p_type` per circle. New
--- activity replaces that row, which causes a new push, unless the row is both recent and unread.
-create function notify_circle_collapsed(p_circle_id uuid, p_type text, p_actor_id uuid)
-returns void language plpgsql as $$
-declare
-  minimum_interval constant interval := '5 minutes';
-  recipient_ids uuid[];
-begin
-  perform pg_advisory_xact_lock(hashtext(p_type || p_circle_id));
-  recipient_ids := array(
-    select unnest(list_circle_recipients(p_circle_id, p_actor_id))
-    except
-    select user_id from notifications
-    where circle_id = p_circle_id and type = p_type
-      and not is_read and created_at > now() - minimum_interval);
-
-  delete from notifications
-  where circle_id = p_circle_id and type = p_type and user_id = any (recipient_ids);
-  perform notify_users(recipient_ids, p_type, p_actor_id, p_circle_id => p_circle_id);
-end $$;

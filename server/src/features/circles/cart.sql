@@ -34,7 +34,7 @@ begin
   if not found then
     perform raise_refusal('id_in_use');
   elsif photo_state = 'approved' then
-    perform notify_circle_collapsed(p_circle_id, 'circle_cart_item', current_user_id());
+    perform notify_circle(p_circle_id, 'circle_cart_item', current_user_id());
   end if;
 end $$;
 
@@ -87,7 +87,7 @@ begin
   end if;
   perform publish_change('circle_' || new.circle_id, 'cart', new.circle_id);
   if new.state = 'approved' then
-    perform notify_circle_collapsed(new.circle_id, 'circle_cart_item', new.owner_id);
+    perform notify_circle(new.circle_id, 'circle_cart_item', new.owner_id);
   elsif old.state = 'pending' then
     perform notify_users(
       array[new.owner_id], 'circle_cart_rejection', p_circle_id => new.circle_id,

@@ -192,7 +192,6 @@ begin
     'circle_adult_strangers', p_circle_id => p_circle_id);
 
   if circle_owner_id = any (list_circle_recipients(p_circle_id, current_user_id())) then
-    delete from notifications where circle_id = p_circle_id and type = 'circle_join';
     perform notify_users(
       array[circle_owner_id], 'circle_join', current_user_id(), p_circle_id => p_circle_id);
   end if;

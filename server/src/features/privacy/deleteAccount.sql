@@ -40,6 +40,8 @@ begin
   order by id for no key update;
   perform from asks where id in (select list_dependent_ask_ids(own_id))
   order by id for no key update;
+  perform remove_ask(id, 'deletedCartPhoto') from asks
+  where id in (select list_dependent_ask_ids(own_id)) and owner_id <> own_id;
   update asks set state = 'removed', deleted_at = now()
   where id in (select list_dependent_ask_ids(own_id)) and deleted_at is null;
 

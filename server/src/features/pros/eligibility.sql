@@ -10,7 +10,8 @@ create function list_candidate_pros(p_ask asks) returns setof users language sql
         and is_teen(asker.birth_date, asker.time_zone) = p_ask.is_posted_by_teen))
     and (
       p_ask.audience <> 'circle'
-      or pro.id in (select user_id from circle_members where circle_id = p_ask.circle_id));
+      or (pro.id in (select user_id from circle_members where circle_id = p_ask.circle_id)
+        and is_circle_member(asker.id, p_ask.circle_id)));
 $$;
 
 create function is_pro_eligible(p_pro_id uuid, p_ask asks) returns boolean
