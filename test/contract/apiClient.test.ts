@@ -1,4 +1,5 @@
 import { createApiClient, serverTimeHeader } from '@pov/contract';
+import { delay } from 'es-toolkit';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createNetworkError } from '../../dev/preview/device/createSimulatedNetwork';
 
@@ -14,6 +15,7 @@ afterEach(() => {
 const headers = { [serverTimeHeader]: '1' };
 const success = { status: 200, headers, data: { status: 'ok' } };
 const noResponse = null;
+const hang = 'hang';
 
 /** Makes one call whose attempts get `responses` in turn. */
 async function callWithResponses(responses) {
@@ -22,7 +24,8 @@ async function callWithResponses(responses) {
     serverUrl: 'http://127.0.0.1',
     async adapter(config) {
       const response = responses[attemptTimes.push(Date.now()) - 1];
-      if (!response) throw createNetworkError(config);
+      if (response === hang) await delay(config.timeout);
+      if (response === hang || response === noResponse) throw createNetworkError(config);
       return { ...response, config };
     },
   });
@@ -36,6 +39,10 @@ test('a request without a response is retried after a delay that doubles', async
     outcome: { status: 'ok' },
     attemptTimes: [0, 200, 600],
   });
+});
+
+test('a request that hangs is retried after its timeout', async () => {
+  expect((await callWithResponses([hang, success])).attemptTimes).toEqual([0, 10_200]);
 });
 
 test('the third attempt without a response fails as unreachable', async () => {

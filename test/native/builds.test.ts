@@ -97,6 +97,10 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     expect([...new Set(directories)].sort()).toEqual(['app', 'contract', 'node_modules']);
   });
 
+  test('the release bundle has the plural rules that Hermes lacks', () => {
+    expect(sourcePaths).toContainEqual(expect.stringContaining('@formatjs/intl-pluralrules'));
+  });
+
   test('the release bundle has the server address of its build setting', async () => {
     expect((await readFile(bundlePath, 'utf8')).includes('shouldi.example')).toBe(true);
   });

@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { migrateDatabase } from '@pov/server';
+import { runner as migrateTables } from 'node-pg-migrate';
 import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { runStatement } from '../../dev/server/databases';
@@ -15,6 +18,45 @@ test('three servers that start together on an empty database apply each migratio
   await Promise.all([1, 2, 3].map(() => migrateDatabase(database.url)));
   const query = 'select distinct count(*)::integer from app.migrations group by name';
   expect(await runStatement(database.url, query)).toEqual([{ count: 1 }]);
+});
+
+test('an ask and its vote from the first release open whole', async () => {
+  const { url, drop } = await createOwnedDatabase('noinherit in role app_request');
+  onTestFinished(drop);
+  await migrateTables({
+    databaseUrl: url,
+    dir: join(import.meta.dirname, '../../server/migrations'),
+    direction: 'up',
+    count: 12,
+    schema: 'app',
+    createSchema: true,
+    migrationsTable: 'migrations',
+    log() {},
+  });
+  await runStatement(
+    url,
+    await readFile(join(import.meta.dirname, 'support/firstRelease.sql'), 'utf8'),
+  );
+
+  await migrateDatabase(url);
+
+  const [{ voter_id: voterId, ask_position: askPosition }] = await runStatement(
+    url,
+    'table app.votes',
+  );
+  const voterUrl = new URL(url);
+  voterUrl.searchParams.set('options', `-c search_path=app -c app.user_id=${voterId}`);
+  const [{ fields }] = await runStatement(voterUrl.href, 'table ask_details');
+  expect({ ...fields, askPosition }).toMatchObject({
+    question: 'Should I?',
+    countYes: 1,
+    countNo: 2,
+    countA: 3,
+    countB: 4,
+    version: 12,
+    myVote: { choice: 'yes' },
+    askPosition: '7',
+  });
 });
 
 test('a restart of the same release reloads nothing', async () => {

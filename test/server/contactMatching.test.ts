@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { limits, parsePhoneContact } from '@pov/contract';
 import { describe, expect, test, vi } from 'vitest';
 import { matchAddressBook } from '../../app/src/features/friends/contacts/matchAddressBook';
+import { searchTables } from '../support/privacy';
 import { setUpWorld } from '../support/setUpWorld';
 
 const world = await setUpWorld();
@@ -50,6 +51,13 @@ test.each([
 });
 
 describe('the server', () => {
+  test('stores no uploaded hash, matched or not', async () => {
+    const [user, friend] = await Promise.all([world.createUser(), createPhoneUser()]);
+    const hashes = ['+13125550199', friend.contact].map((address) => hash('sha256', address));
+    await user.api.matchContacts({ hashes });
+    expect(await searchTables(world, hashes)).toEqual([]);
+  });
+
   test('gives each match with its hash and relationship', async () => {
     const [user, friend] = await Promise.all([world.createUser(), createPhoneUser()]);
     await world.insertFriendship(user, friend);

@@ -1,3 +1,5 @@
+import { feedTabs } from '@pov/contract';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { cityIds } from '../support/createWorld';
 import { setUpWorld } from '../support/setUpWorld';
@@ -31,14 +33,12 @@ async function createAsks(count) {
   return asks;
 }
 
-async function listRemainingIds(firstPage) {
+async function listRemainingIds(firstPage, tab = 'everyone') {
   const ids = firstPage.items.map(({ id }) => id);
   if (!firstPage.cursor) return ids;
   return [
     ...ids,
-    ...(await listRemainingIds(
-      await viewer.api.listFeed({ tab: 'everyone', cursor: firstPage.cursor }),
-    )),
+    ...(await listRemainingIds(await viewer.api.listFeed({ tab, cursor: firstPage.cursor }), tab)),
   ];
 }
 
@@ -114,4 +114,65 @@ test('paging neither repeats nor skips while asks are posted, voted on and boost
   await boostAsk(asks[1]);
   await boostAsk(asks[25]);
   expect(await listRemainingIds(firstPage)).toEqual(asks.map(({ id }) => id));
+});
+
+test("each tab's pages hold exactly its votable asks, boosted first and then newest", async () => {
+  const [teenFriend, teenStranger] = await world.createUsers(2, { age: 15 });
+  const friend = await world.createUser();
+  await world.insertFriendship(teenFriend, viewer);
+  await world.insertFriendship(viewer, friend);
+  const circle = await world.insertCircle(owner, [viewer, friend]);
+  const photoId = await world.uploadPhoto(owner);
+  const tabConditions = {
+    nearby: `audience in ('everyone', 'nearby') and city_id = ${viewer.cityId}`,
+    everyone: `audience = 'everyone'`,
+    circles: `audience = 'circle'`,
+    friends: 'are_friends($1, owner_id)',
+  };
+  const askArbitrary = fc.record({
+    owner_id: fc.constantFrom(
+      ...[viewer, owner, friend, teenFriend, teenStranger].map(({ id }) => id),
+    ),
+    audience: fc.constantFrom('everyone', 'nearby', 'friends', 'circle'),
+    // A boost that starts later stands for one that is bought between two pages.
+    boost_offset: fc.constantFrom(null, '-2 hours', '-10 minutes', '10 minutes'),
+    question: fc.constantFrom('voted', 'unvoted', 'unvoted'),
+  });
+
+  async function replaceAsks(asks) {
+    await world.query('delete from asks');
+    await world.query(
+      `with new_asks as (
+         insert into asks (
+           id, owner_id, is_posted_by_teen, question, photo_a_id, photo_aspect_ratio, audience,
+           circle_id, city_id, city, state, live_at, live_position, boosted_until, boost_periods)
+         select
+           gen_random_uuid(), owner_id, is_teen(birth_date, time_zone), question, $2, 1, audience,
+           case audience when 'circle' then $3::uuid end, city_id, city, 'live', now(),
+           nextval('ask_live_positions'), upper(boost), coalesce(multirange(boost), '{}')
+         from json_to_recordset($1) as ask (owner_id uuid, audience text, boost_offset interval, question text)
+         join users on users.id = owner_id
+         left join tstzrange(now() + boost_offset, now() + boost_offset + '1 hour') boost
+           on boost_offset is not null
+         returning *)
+       insert into votes (id, ask_id, ask_position, voter_id, choice)
+       select id, id, live_position, $4, 'yes' from new_asks where question = 'voted'`,
+      [JSON.stringify(asks), photoId, circle.id, viewer.id],
+    );
+  }
+
+  const asksArbitrary = fc.array(askArbitrary, { minLength: 150, maxLength: 400 });
+  const property = fc.asyncProperty(asksArbitrary, async (asks) => {
+    await replaceAsks(asks);
+    for (const tab of feedTabs) {
+      const expectedAsks = await world.query(
+        `select id from asks where ${tabConditions[tab]} and get_ask_access($1, id) = 'ask'
+         order by boost_periods @> now() desc, live_position desc`,
+        [viewer.id],
+      );
+      const ids = await listRemainingIds(await viewer.api.listFeed({ tab }), tab);
+      expect(ids).toEqual(expectedAsks.map(({ id }) => id));
+    }
+  });
+  await fc.assert(property, { seed: 20_270_108, numRuns: 4, endOnFailure: true });
 });

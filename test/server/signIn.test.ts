@@ -205,3 +205,8 @@ test("a token with another user's claims is refused", async () => {
     status: 401,
   });
 });
+
+test('codes differ between requests', async () => {
+  const requests = await Promise.all([requestCode(), requestCode(), requestCode()]);
+  expect(new Set(requests.map(({ code }) => code)).size).toBeGreaterThan(1);
+});

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { abusiveText } from '../support/circles';
 import { cityIds } from '../support/createWorld';
 import { setUpWorld } from '../support/setUpWorld';
 
@@ -53,6 +54,8 @@ test.each([
   [{ birthDate: '2999-01-01' }, "That can't be your birth date"],
   [{ birthDate: '1800-01-01' }, "That can't be your birth date"],
   [{ displayName: ' \u200b ' }, 'Enter your name'],
+  [{ displayName: abusiveText }, "aren't allowed here"],
+  [{ username: abusiveText.replace(' ', '_') }, "aren't allowed here"],
   [{ username: 'a b' }, 'A username has'],
   [{ username: undefined }, 'Enter a username'],
   [{ cityId: 1 }, 'Choose a city'],

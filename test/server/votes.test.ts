@@ -130,3 +130,15 @@ test('a reason may have 80 emoji but not 81', async () => {
     message: 'A reason can be up to 80 characters.',
   });
 });
+
+test('a matching vote past the daily cap still earns its 3 points', async () => {
+  const [asker, cappedVoter] = await world.createUsers(2);
+  const { id: askId } = await world.createAsk(asker);
+  await world.query(
+    `update balances set vote_day = now() at time zone 'UTC', vote_day_count = 100 where user_id = $1`,
+    [cappedVoter.id],
+  );
+  await world.castVote(cappedVoter, { id: askId }, 'yes');
+  await asker.api.decideAsk({ askId, decision: 'yes' });
+  expect(await cappedVoter.api.getMe()).toMatchObject({ points: 3 });
+});
