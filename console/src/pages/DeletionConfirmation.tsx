@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@pov/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { CircleCheck, CloudOff, Download, SearchX, TriangleAlert } from 'lucide-react';
+import { CircleCheck, CloudOff, Download, KeyRound, SearchX, TriangleAlert } from 'lucide-react';
 import { useState } from 'react';
 import { createWebClient, describeError } from '../shared/api';
 import type { WebSession } from '../shared/SignInForm';
@@ -41,6 +41,15 @@ export function DeletionConfirmation({
         <p className="muted">Nobody has signed up with that number or email.</p>
         <button className="button" onClick={() => signOut.mutate()}>
           Try another
+        </button>
+      </Outcome>
+    );
+  }
+  if ([userQuery, download, deletion].some(({ error }) => hasErrorCode(error, 'signed_out'))) {
+    return (
+      <Outcome icon={KeyRound} title="You've been signed out">
+        <button className="button primary" onClick={onSignedOut}>
+          Sign in again
         </button>
       </Outcome>
     );

@@ -10,22 +10,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { describeError, signedOutApi } from '../shared/api';
+import { getFieldError } from '../shared/getFieldError';
 import { TextField } from '../shared/TextField';
 import { ErrorText } from './parts';
 
 type Report = Input<'createWebReport'>;
 
 const textFieldNames = ['subject', 'description'] as const;
-type TextFieldName = (typeof textFieldNames)[number];
-
-function getFieldError(report: Report, name: TextFieldName): string | null {
-  try {
-    webReportSchema.validateSyncAt(name, report);
-    return null;
-  } catch (error) {
-    return (error as Error).message;
-  }
-}
 
 export function ReportForm({ onReported }: { onReported: (caseNumber: string) => void }) {
   const formRef = useRef<HTMLFormElement>(null);
@@ -45,12 +36,14 @@ export function ReportForm({ onReported }: { onReported: (caseNumber: string) =>
 
   function submitReport() {
     setShowsErrors(true);
-    const invalidName = textFieldNames.find((name) => getFieldError(report, name));
+    const invalidName = textFieldNames.find((name) => getFieldError(webReportSchema, report, name));
     if (invalidName) formRef.current?.querySelector<HTMLElement>(`[name=${invalidName}]`)?.focus();
     else submission.mutate();
   }
 
-  const descriptionError = showsErrors ? getFieldError(report, 'description') : null;
+  const descriptionError = showsErrors
+    ? getFieldError(webReportSchema, report, 'description')
+    : null;
   return (
     <form
       ref={formRef}
@@ -63,12 +56,12 @@ export function ReportForm({ onReported }: { onReported: (caseNumber: string) =>
       <TextField
         label="Link or username"
         name="subject"
-        placeholder="@username, or a link from the app"
+        placeholder="@username or link"
         autoCapitalize="none"
         autoComplete="off"
         spellCheck={false}
         value={report.subject}
-        error={showsErrors ? getFieldError(report, 'subject') : null}
+        error={showsErrors ? getFieldError(webReportSchema, report, 'subject') : null}
         onChange={(event) => updateReport({ subject: event.target.value })}
       />
       <fieldset className="choices">

@@ -8,20 +8,21 @@ import { TextField } from './TextField';
 export type WebSession = Output<'verifySignInCode'>;
 
 interface SignInFormProps {
-  /** If this rejects, its error shows beside the code. */
+  /** If this rejects, the code is spent, so the form starts over and shows the error. */
   onSignedIn: (session: WebSession) => unknown;
 }
 
-interface CodeFormProps extends SignInFormProps {
+interface CodeFormProps {
   contact: string;
+  onVerified: (session: WebSession) => Promise<unknown>;
   onBack: () => void;
 }
 
-function CodeForm({ contact, onSignedIn, onBack }: CodeFormProps) {
+function CodeForm({ contact, onVerified, onBack }: CodeFormProps) {
   const [code, setCode] = useState('');
   const verification = useMutation({
     mutationFn: async () =>
-      onSignedIn(await signedOutApi.verifySignInCode({ id: createUuid(), contact, code })),
+      onVerified(await signedOutApi.verifySignInCode({ id: createUuid(), contact, code })),
   });
   return (
     <form className="stack" action={() => verification.mutate()}>
@@ -51,19 +52,31 @@ export function SignInForm({ onSignedIn }: SignInFormProps) {
   const codeRequest = useMutation({
     mutationFn: () => signedOutApi.requestSignInCode({ id: createUuid(), contact }),
   });
+  const completion = useMutation({
+    mutationFn: async (session: WebSession) => await onSignedIn(session),
+    onError: codeRequest.reset,
+  });
+  const error = codeRequest.error ?? completion.error;
+
+  function requestCode(): void {
+    completion.reset();
+    codeRequest.mutate();
+  }
 
   if (codeRequest.isSuccess) {
-    return <CodeForm contact={contact} onSignedIn={onSignedIn} onBack={codeRequest.reset} />;
+    return (
+      <CodeForm contact={contact} onVerified={completion.mutateAsync} onBack={codeRequest.reset} />
+    );
   }
   return (
-    <form className="stack" action={() => codeRequest.mutate()}>
+    <form className="stack" action={requestCode}>
       <TextField
         label="Phone number or email"
         inputMode="email"
         autoComplete="username"
         autoCapitalize="none"
         value={contact}
-        error={codeRequest.error && describeError(codeRequest.error)}
+        error={error && describeError(error)}
         onChange={(event) => setContact(event.target.value)}
       />
       <button className="button primary" disabled={codeRequest.isPending}>

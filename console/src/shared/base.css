@@ -26,14 +26,15 @@ p {
   margin: 0;
 }
 
+/* The caps keep a word on one line at 200% text on a 320 px screen. */
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 13vw);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
 
 h2 {
-  font-size: 1.1875rem;
+  font-size: min(1.1875rem, 10.5vw);
 }
 
 h3 {
@@ -156,6 +157,7 @@ svg {
   border: 1px solid var(--muted);
   border-radius: var(--radius-control);
   background: var(--card);
+  text-overflow: ellipsis;
 }
 
 .input:focus-visible {
