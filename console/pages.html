@@ -7,7 +7,11 @@
     <meta name="theme-color" content="#FAF7F2" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#141117" media="(prefers-color-scheme: dark)" />
     <meta property="og:title" content="Should I?" />
-    <meta property="og:description" content="Snap it, ask, and get a kind second opinion." />
+    <meta
+      name="description"
+      property="og:description"
+      content="Snap it, ask, and get a kind second opinion."
+    />
     <link rel="icon" href="/src/pages/logo.svg" />
     <title>Should I?</title>
   </head>

@@ -6,6 +6,7 @@ import type { RouteShorthandOptions } from 'fastify';
 import { createServer as createViteServer, type InlineConfig } from 'vite';
 import { consoleViteConfig } from '../../console/viteConfig';
 import { webEntries } from '../../console/webEntries';
+import { serveNotFoundPage } from '../../production/src/web/serveNotFoundPage';
 import { previewEntries, previewViteConfig } from '../preview/viteConfig';
 
 interface WebApp {
@@ -58,13 +59,19 @@ export async function serveWebApps(server: Server): Promise<void> {
       reply.hijack();
       vite.middlewares(request.raw, reply.raw);
     });
+
+    async function readHtml(file: string): Promise<string> {
+      return vite.transformIndexHtml(`/${file}`, await readFile(join(config.root, file), 'utf8'));
+    }
     for (const [file, paths] of Object.entries(entries)) {
       for (const path of paths) {
-        server.get(path, inlineScriptRouteOptions, async (_request, reply) => {
-          const html = await readFile(join(config.root, file), 'utf8');
-          return reply.type('text/html').send(await vite.transformIndexHtml(`/${file}`, html));
-        });
+        server.get(path, inlineScriptRouteOptions, async (_request, reply) =>
+          reply.type('text/html').send(await readHtml(file)),
+        );
       }
+    }
+    if (config === consoleViteConfig) {
+      serveNotFoundPage(server, () => readHtml('pages.html'), inlineScriptRouteOptions);
     }
   }
 }

@@ -46,6 +46,22 @@ test("every public page is accessible and shows the operator's name as text", as
   expect(loggedErrors).toEqual([]);
 });
 
+test('the not-found page leads to the home page', async () => {
+  const page = await openOnSmallPhone('about:blank');
+  // The release serves these two paths. This server has the phone preview at `/`.
+  const response = await page.request.get('/support');
+  for (const path of ['/', '/asks/1/unknown']) {
+    await page.route(path, (route) => route.fulfill({ response }));
+  }
+  const heading = page.getByRole('heading', { level: 1 });
+
+  await page.goto('/asks/1/unknown');
+  expect(await heading.textContent()).toBe('Page not found');
+  await page.getByRole('link', { name: 'Go to the home page' }).click();
+  await expect.poll(() => heading.textContent()).toBe('Ask before you buy');
+  await expectUsablePage(page);
+});
+
 test('a signed-out visitor corrects a report, sends it again after a failure and gets its case number', async () => {
   const user = await world.createUser();
   const page = await openOnSmallPhone('/report');
@@ -116,6 +132,7 @@ test('a link to an ask or a user reads the same whether or not its subject exist
   const ask = await world.createAsk(owner);
   const page = await openOnSmallPhone('/users/nobody');
   const expectedText = await page.getByRole('main').textContent();
+  expect(expectedText).toContain('This opens in the app');
 
   for (const path of [`/asks/${ask.id}`, `/users/${owner.username}`]) {
     await page.goto(path);

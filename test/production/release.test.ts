@@ -110,6 +110,16 @@ describe('pages', () => {
     },
   );
 
+  test.each([
+    ['/unknown', 'text/html'],
+    ['/web/assets/unknown.js', 'text/html'],
+    ['/api/unknown', 'application/json'],
+  ])('%s answers 404 as %s', async (path, contentType) => {
+    const { status, headers } = await fetchPath(path);
+    expect(status).toBe(404);
+    expect(headers.get('content-type')).toContain(contentType);
+  });
+
   test.each(['/console', '/api/health', '/unknown'])(
     '%s has the security headers',
     async (path) => {

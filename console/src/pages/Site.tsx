@@ -1,9 +1,11 @@
 import { appName, publicPages, type PublicPageName } from '@pov/contract';
 import type { ComponentType } from 'react';
-import { AppLinkPage } from './AppLinkPage';
+import { AppLinkPage, isAppLinkPath } from './AppLinkPage';
 import { ChildSafetyPage } from './ChildSafetyPage';
 import { DeleteAccountPage } from './DeleteAccountPage';
+import { HomePage } from './HomePage';
 import logoUrl from './logo.svg';
+import { NotFoundPage } from './NotFoundPage';
 import { OperatorName } from './operator';
 import { PrivacyPage } from './PrivacyPage';
 import { ReportPage } from './ReportPage';
@@ -32,17 +34,24 @@ function PublicPage({ name }: { name: PublicPageName }) {
   );
 }
 
-/** A path that is no public page is the home page or a link into the app. */
+function CurrentPage({ name }: { name: PublicPageName | undefined }) {
+  if (name) return <PublicPage name={name} />;
+  if (location.pathname === '/') return <HomePage />;
+  return isAppLinkPath(location.pathname) ? <AppLinkPage /> : <NotFoundPage />;
+}
+
 export function Site() {
   const currentName = pageNames.find((name) => publicPages[name].path === location.pathname);
   return (
     <div className="site">
-      <header className="brand">
-        <img src={logoUrl} alt="" width={32} height={32} />
-        {appName}
+      <header>
+        <a className="brand" href="/">
+          <img src={logoUrl} alt="" width={32} height={32} />
+          {appName}
+        </a>
       </header>
       <main className="stack">
-        {currentName ? <PublicPage name={currentName} /> : <AppLinkPage />}
+        <CurrentPage name={currentName} />
       </main>
       <footer>
         <nav aria-label="Help and policies">

@@ -7,11 +7,18 @@
   padding: 0 12px;
 }
 
+header {
+  padding: 10px 8px 18px;
+}
+
 .brand {
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 16px 8px 24px;
+  width: fit-content;
+  min-height: 44px;
+  color: inherit;
+  text-decoration: none;
   font-size: 1.1875rem;
   font-weight: 700;
   letter-spacing: -0.02em;
@@ -47,6 +54,7 @@ main > h1,
 }
 
 .section > h2 > svg {
+  height: 1.25em;
   color: var(--accent);
 }
 
@@ -180,13 +188,40 @@ textarea {
   user-select: all;
 }
 
-/* A link into the app */
+/* The home page */
 
-.app-link {
+.hero {
+  max-width: 32rem;
+  margin: 0 auto;
+  padding: 0 8px 24px;
+  font-size: 1.125rem;
+}
+
+.hero > h1 {
+  font-size: clamp(1.75rem, 9vw, 3rem);
+  letter-spacing: -0.03em;
+}
+
+.steps {
+  display: grid;
+  gap: 16px;
+}
+
+@media (min-width: 42em) {
+  .steps {
+    grid-template-columns: repeat(3, 1fr);
+  }
+}
+
+/* A link into the app, and the not-found page */
+
+.message-page {
   max-width: 24rem;
   margin: auto;
   padding: 0 8px;
 }
+
+/* The illustration */
 
 .welcome-art {
   position: relative;
@@ -218,7 +253,7 @@ textarea {
   rotate: 7deg;
 }
 
-.vote {
+.badge {
   position: absolute;
   bottom: 0;
   padding: 14px;

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import fastifyStatic from '@fastify/static';
 import type { Server } from '@pov/server';
 import { webAssetBase, webEntries } from '../../../console/webEntries';
+import { serveNotFoundPage } from './serveNotFoundPage';
 
 /** In development, the phone preview has `/`. */
 const pageRoutes = { ...webEntries, 'pages.html': ['/', ...webEntries['pages.html']] };
@@ -13,6 +14,7 @@ export async function serveWebPages(server: Server, directory: URL): Promise<voi
     root: new URL('assets/', directory),
     prefix: `${webAssetBase}assets/`,
     index: false,
+    wildcard: false,
     immutable: true,
     maxAge: '1y',
   });
@@ -25,4 +27,7 @@ export async function serveWebPages(server: Server, directory: URL): Promise<voi
       );
     }
   }
+
+  const pagesHtml = await readFile(new URL('pages.html', directory), 'utf8');
+  serveNotFoundPage(server, () => pagesHtml);
 }
