@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createReportTarget, sendReport } from '../support/reportTargets';
-import { listAccessibilityViolations, waitForText } from './support/actions';
+import { listAccessibilityViolations, pressButton, waitForText } from './support/actions';
 import { pressShortcutOf, signInToConsole, waitForCurrentItem } from './support/console';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -126,12 +126,47 @@ test("the open item shows a colleague's claim and decision, and stays until the 
   await expect.poll(() => page.getByRole('article').innerText()).toContain('Sooner?');
 });
 
+test("a note that is being typed keeps the keyboard after a colleague's decision", async () => {
+  const { photoId } = await createPendingAsk('Shared?');
+  const colleague = await world.createModerator();
+  const page = await openConsole();
+  await pressShortcutOf(page, 'Remove');
+  const noteField = page.getByLabel('Note for the log');
+  await noteField.fill('just ');
+
+  await colleague.api.reviewPhoto({ photoId, action: 'approve' });
+  await waitForText(page, 'This no longer needs a decision.');
+  await page.keyboard.type('an ad');
+  expect(await noteField.inputValue()).toBe('just an ad');
+});
+
+test('the second click of a double click does not decide the next item', async () => {
+  await createPendingAsk('First?');
+  await createPendingAsk('Second?');
+  const page = await openConsole();
+  await pressButton(page, 'Approve');
+  await waitForCurrentItem(page, 'Second?');
+
+  await page.getByRole('button', { name: 'Approve', disabled: false }).hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  expect(await page.getByRole('main').innerText()).toContain('Second?');
+});
+
+test('a lost connection shows until the network is back', async () => {
+  const page = await openConsole();
+  await page.context().setOffline(true);
+  expect(await page.getByRole('alert').innerText()).toContain("Can't connect.");
+  await page.context().setOffline(false);
+  await expect.poll(() => page.getByRole('alert').count()).toBe(0);
+});
+
 test('a decision that cannot be sent returns to the queue', async () => {
   const ask = await createPendingAsk('Unsent?');
   const page = await openConsole();
   await page.route('**/api/moderation/photos/*', (route) => route.abort());
   await pressShortcutOf(page, 'Approve');
-  await waitForText(page, 'Not saved.');
+  await waitForText(page, 'Not saved: Approved photo');
   await waitForCurrentItem(page, 'Unsent?');
 
   await page.unrouteAll();

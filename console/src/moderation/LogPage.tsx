@@ -97,22 +97,26 @@ export function LogPage({ onOpenItem }: LogPageProps) {
 
   return (
     <main className="page">
-      <div className="row">
-        <h1 className="fill">Log</h1>
-        <ShortcutButton
-          shortcut="k"
-          disabled={!cursor}
-          onPress={() => setCursors(cursors.slice(0, -1))}
-        >
-          Newer
-        </ShortcutButton>
-        <ShortcutButton
-          shortcut="j"
-          disabled={!nextCursor}
-          onPress={() => nextCursor && setCursors([...cursors, nextCursor])}
-        >
-          Older
-        </ShortcutButton>
+      <div className="row wrapping">
+        <h1>Log</h1>
+        <div className="pills">
+          <ShortcutButton
+            shortcut="k"
+            allowsRepeat
+            disabled={!cursor}
+            onPress={() => setCursors(cursors.slice(0, -1))}
+          >
+            Newer
+          </ShortcutButton>
+          <ShortcutButton
+            shortcut="j"
+            allowsRepeat
+            disabled={!nextCursor}
+            onPress={() => nextCursor && setCursors([...cursors, nextCursor])}
+          >
+            Older
+          </ShortcutButton>
+        </div>
       </div>
       {query.data ? (
         <LogTable actions={query.data.items} onOpenItem={onOpenItem} />

@@ -1,11 +1,10 @@
-import { caseNumberField, hasErrorCode } from '@pov/contract';
+import { caseNumberField, hasErrorCode, usernameField } from '@pov/contract';
 import { useQuery } from '@tanstack/react-query';
 import { Search, SearchX } from 'lucide-react';
 import { useRef, useState } from 'react';
 import { useConnection } from './connection';
 import { ItemView } from './item/ItemView';
 import { useDecision } from './item/useDecision';
-import { SuspendButton } from './user/SuspensionButtons';
 import { UserHistoryCard } from './user/UserHistoryCard';
 import { useShortcut } from './ui/shortcuts';
 import { EmptyState, QueryFallback } from './ui/states';
@@ -42,14 +41,16 @@ export function SearchPage({ text }: { text: string }) {
   const { api } = useConnection();
   const decideItem = useDecision();
   const isCaseNumber = caseNumberField.isValidSync(text);
+  const isSearchable = isCaseNumber || usernameField.isValidSync(text);
   const query = useQuery({
     queryKey: ['search', text],
     queryFn: async () =>
       isCaseNumber ? api.findCase({ caseNumber: text }) : api.getUserHistory({ username: text }),
+    enabled: isSearchable,
   });
 
   function renderResult() {
-    if (hasErrorCode(query.error, 'not_found', 'invalid_input')) {
+    if (!isSearchable || hasErrorCode(query.error, 'not_found')) {
       return (
         <EmptyState
           icon={SearchX}
@@ -63,16 +64,14 @@ export function SearchPage({ text }: { text: string }) {
       return <ItemView itemId={query.data.caseId} onDecide={decideItem} />;
     return (
       <div className="search-result">
-        <UserHistoryCard user={query.data}>
-          {query.data.status === 'active' && <SuspendButton user={query.data} />}
-        </UserHistoryCard>
+        <UserHistoryCard user={query.data} canSuspend />
       </div>
     );
   }
 
   return (
     <main className="page">
-      <h1>Search: {text}</h1>
+      <h1 className="search-title">Search: {text}</h1>
       {renderResult()}
     </main>
   );

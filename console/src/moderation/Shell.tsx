@@ -1,22 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { LogOut } from 'lucide-react';
 import { useState } from 'react';
-import { describeError } from '../shared/api';
 import { ConnectionContext, createConnection } from './connection';
 import { EvidencePage } from './EvidencePage';
 import { LiveIndicator } from './LiveIndicator';
 import { LogPage } from './LogPage';
+import { OfflineBanner } from './OfflineBanner';
 import { QueuePage } from './queue/QueuePage';
 import { SearchForm, SearchPage } from './SearchPage';
 import { ShortcutHelp } from './ShortcutHelp';
+import { SignOutButton } from './SignOutButton';
 import { Brand } from './ui/Brand';
 import { ShortcutButton } from './ui/shortcuts';
-import { ShowToastContext, Toast, type ToastMessage } from './ui/Toast';
-
-type View =
-  | { name: 'queue' | 'log' }
-  | { name: 'search'; text: string }
-  | { name: 'evidence'; itemId: string };
+import { ToastProvider } from './ui/Toast';
+import { useView } from './useView';
 
 interface ShellProps {
   token: string;
@@ -25,19 +21,15 @@ interface ShellProps {
 
 export function Shell({ token, onSessionEnded }: ShellProps) {
   const queryClient = useQueryClient();
-  const [connection] = useState(() => createConnection(token, queryClient, onSessionEnded));
-  const [view, setView] = useState<View>({ name: 'queue' });
-  const [toast, setToast] = useState<ToastMessage | null>(null);
-
-  function signOut(): void {
-    connection
-      .signOut()
-      .catch((error: unknown) => setToast({ text: describeError(error), isError: true }));
-  }
+  const [isReachable, setIsReachable] = useState(true);
+  const [connection] = useState(() =>
+    createConnection(token, queryClient, { onSessionEnded, onReachabilityChange: setIsReachable }),
+  );
+  const [view, openView] = useView();
 
   return (
     <ConnectionContext value={connection}>
-      <ShowToastContext value={setToast}>
+      <ToastProvider>
         <div className="shell">
           <header className="top-bar">
             <Brand />
@@ -46,7 +38,7 @@ export function Shell({ token, onSessionEnded }: ShellProps) {
                 shortcut="q"
                 className="tab"
                 aria-current={view.name === 'queue' && 'page'}
-                onPress={() => setView({ name: 'queue' })}
+                onPress={() => openView({ name: 'queue' })}
               >
                 Queue
               </ShortcutButton>
@@ -54,32 +46,27 @@ export function Shell({ token, onSessionEnded }: ShellProps) {
                 shortcut="l"
                 className="tab"
                 aria-current={view.name === 'log' && 'page'}
-                onPress={() => setView({ name: 'log' })}
+                onPress={() => openView({ name: 'log' })}
               >
                 Log
               </ShortcutButton>
             </nav>
-            <SearchForm onSearch={(text) => setView({ name: 'search', text })} />
-            <LiveIndicator token={token} />
-            <ShortcutHelp />
-            <button
-              className="icon-button"
-              aria-label="Sign out"
-              title="Sign out"
-              onClick={signOut}
-            >
-              <LogOut size={20} />
-            </button>
+            <SearchForm onSearch={(text) => openView({ name: 'search', text })} />
+            <div className="session-controls">
+              <LiveIndicator token={token} isReachable={isReachable} />
+              <ShortcutHelp />
+              <SignOutButton />
+            </div>
           </header>
+          {!isReachable && <OfflineBanner />}
           {view.name === 'queue' && <QueuePage />}
           {view.name === 'log' && (
-            <LogPage onOpenItem={(itemId) => setView({ name: 'evidence', itemId })} />
+            <LogPage onOpenItem={(itemId) => openView({ name: 'evidence', itemId })} />
           )}
           {view.name === 'evidence' && <EvidencePage itemId={view.itemId} />}
           {view.name === 'search' && <SearchPage key={view.text} text={view.text} />}
-          <Toast message={toast} />
         </div>
-      </ShowToastContext>
+      </ToastProvider>
     </ConnectionContext>
   );
 }

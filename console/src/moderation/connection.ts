@@ -34,10 +34,15 @@ function createQueryRefresher(queryClient: QueryClient): () => void {
   };
 }
 
+interface ConnectionListeners {
+  onSessionEnded: (message?: string) => void;
+  onReachabilityChange: (isReachable: boolean) => void;
+}
+
 export function createConnection(
   token: string,
   queryClient: QueryClient,
-  onSessionEnded: (message?: string) => void,
+  { onSessionEnded, onReachabilityChange }: ConnectionListeners,
 ): Connection {
   // Requests that are still in flight fail too, and must not end the next session.
   const endSession = once(onSessionEnded);
@@ -46,8 +51,10 @@ export function createConnection(
     token,
     onResponse(serverTimeMs) {
       clockOffsetMs = serverTimeMs - Date.now();
+      onReachabilityChange(true);
     },
     onError(error) {
+      if (hasErrorCode(error, 'unreachable', 'unavailable')) onReachabilityChange(false);
       if (hasErrorCode(error, 'signed_out', 'moderator_required', 'suspended')) {
         endSession(error.message);
       }

@@ -6,6 +6,9 @@ export const itemNouns: Record<ModerationItemType, string> = {
   unmatched: 'web report',
 };
 
+export const suspensionDetail =
+  'The user loses access at once and is told the reason. All that they posted is hidden.';
+
 export function getItemTitle(targetType: ModerationItemType): string {
   if (targetType === 'photo') return 'New photo';
   return targetType === 'unmatched' ? 'Web report' : `Reported ${itemNouns[targetType]}`;
@@ -21,10 +24,9 @@ export function getUpholdLabels(targetType: ModerationItemType): {
   return { command: 'Remove', outcome: `Removed ${itemNouns[targetType]}` };
 }
 
-export function describeAction({
-  action,
-  targetType,
-}: Pick<ModerationAction, 'action' | 'targetType'>): string {
+type ActionSummary = Pick<ModerationAction, 'action' | 'targetType'>;
+
+export function describeAction({ action, targetType }: ActionSummary): string {
   switch (action) {
     case 'approve':
       return 'Approved photo';
@@ -40,4 +42,11 @@ export function describeAction({
     case 'unsuspend':
       return 'Unsuspended user';
   }
+}
+
+export function describeActionOnUser(
+  action: ActionSummary,
+  user: { username: string } | null,
+): string {
+  return user ? `${describeAction(action)} (@${user.username})` : describeAction(action);
 }

@@ -1,7 +1,7 @@
 .sign-in {
   width: min(420px, 100% - 32px);
   margin: 14vh auto 24px;
-  padding: 32px;
+  padding: clamp(16px, 6vw, 32px);
 }
 
 .brand {
@@ -70,7 +70,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  width: 300px;
+  width: 18.75rem;
   padding: 0 14px;
   border: 1px solid var(--line);
   border-radius: var(--radius-pill);
@@ -85,7 +85,8 @@
 .search input {
   flex: 1;
   min-width: 0;
-  height: 40px;
+  min-height: 44px;
+  text-overflow: ellipsis;
   border: 0;
   outline: 0;
   background: none;
@@ -97,8 +98,13 @@
   color: var(--muted);
 }
 
+.session-controls {
+  display: flex;
+  align-items: center;
+}
+
 .live-indicator {
-  margin: 0 8px;
+  margin: 0 4px;
 }
 
 .live-indicator::before {
@@ -115,6 +121,21 @@
   background: var(--accent);
 }
 
+.offline-banner {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+  padding: 8px 24px;
+  background: var(--soft-accent);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.offline-banner > p {
+  flex: 1 1 200px;
+}
+
 .page {
   display: flex;
   flex-direction: column;
@@ -123,29 +144,45 @@
   margin: 0 auto;
 }
 
+.page h1 {
+  margin-right: auto;
+}
+
+.search-title {
+  display: -webkit-box;
+  flex: none;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}
+
 .search-result {
-  max-width: 480px;
+  max-width: 30rem;
   overflow-y: auto;
 }
 
 .log {
+  position: relative;
   padding: 8px 12px;
   overflow: auto;
 }
 
 .log table {
   width: 100%;
-  min-width: 720px;
   border-collapse: collapse;
+  table-layout: fixed;
   font-size: 0.875rem;
 }
 
 .log th,
 .log td {
-  max-width: 360px;
   padding: 10px 12px;
   text-align: start;
   vertical-align: baseline;
+}
+
+.log th:last-child {
+  width: 30%;
 }
 
 .log th {
@@ -157,9 +194,10 @@
   border-top: 1px solid var(--line);
 }
 
-@media (max-width: 1100px) {
+@media (max-width: 68.75em), (max-height: 34em) {
   .shell {
     height: auto;
+    min-height: 100dvh;
   }
 
   .shell > main {
@@ -167,13 +205,20 @@
   }
 }
 
-@media (max-width: 760px) {
+@media (max-width: 47.5em) {
   .top-bar {
+    column-gap: 4px;
     padding: 8px 8px 0 16px;
   }
 
   .top-bar .brand {
     flex: 1;
+  }
+
+  /* Starts a second row for the tabs and the search field. */
+  .top-bar::after {
+    flex-basis: 100%;
+    content: '';
   }
 
   .top-bar nav {
@@ -183,12 +228,34 @@
   }
 
   .search {
-    flex: 1 1 120px;
+    flex: 1 1 14.5rem;
     order: 2;
     min-width: 0;
-    margin-right: 8px;
+    margin: 8px 8px 8px 0;
   }
 
+  .log thead {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+
+  .log :is(table, tbody, tr, th, td) {
+    display: block;
+    padding: 0;
+    border: 0;
+  }
+
+  .log tbody tr {
+    padding: 12px 4px;
+  }
+
+  .log tr + tr {
+    border-top: 1px solid var(--line);
+  }
+}
+
+/* In pixels, since large text does not take the keyboard away. */
+@media (max-width: 760px) {
   .shell :is(button, form, [role='group']) > kbd,
   .keyboard-hint {
     display: none;

@@ -6,23 +6,26 @@ import { ShowToastContext } from './ui/Toast';
 
 interface ModerationMutationOptions<Variables> {
   sendRequest: (variables: Variables) => Promise<unknown>;
-  describeSuccess: (variables: Variables) => string;
+  describeRequest: (variables: Variables) => string;
   onError?: (error: Error, variables: Variables) => void;
 }
 
 /** Returns the function that sends an action, says how it went and refetches the screen. */
 export function useModerationMutation<Variables>({
   sendRequest,
-  describeSuccess,
+  describeRequest,
   onError,
 }: ModerationMutationOptions<Variables>): (variables: Variables) => void {
   const { refreshQueries } = useConnection();
   const showToast = use(ShowToastContext);
   const { mutate } = useMutation({
     mutationFn: sendRequest,
-    onSuccess: (_output, variables) => showToast({ text: describeSuccess(variables) }),
+    onSuccess: (_output, variables) => showToast({ text: describeRequest(variables) }),
     onError(error, variables) {
-      showToast({ text: `Not saved. ${describeError(error)}`, isError: true });
+      showToast({
+        text: `Not saved: ${describeRequest(variables)}. ${describeError(error)}`,
+        isError: true,
+      });
       onError?.(error, variables);
     },
     onSettled: refreshQueries,

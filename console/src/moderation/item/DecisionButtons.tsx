@@ -1,10 +1,8 @@
 import type { ModerationItem } from '@pov/contract';
 import { Ban, Check, X } from 'lucide-react';
-import { useState } from 'react';
 import { getUpholdLabels } from '../labels';
-import { ReasonDialog } from '../ui/ReasonDialog';
 import { ShortcutButton } from '../ui/shortcuts';
-import { suspensionDetail } from '../user/SuspensionButtons';
+import type { DialogAction } from './DecisionDialog';
 import type { Decision } from './useDecision';
 
 interface DecisionButtonsProps {
@@ -12,36 +10,26 @@ interface DecisionButtonsProps {
   /** False until the photo is on screen, so that none is approved unseen. */
   canApprove: boolean;
   onDecide: (decision: Decision) => void;
+  onOpenDialog: (action: DialogAction) => void;
 }
 
-export function DecisionButtons({ item, canApprove, onDecide }: DecisionButtonsProps) {
-  const [dialogAction, setDialogAction] = useState<'uphold' | 'suspend' | null>(null);
-  const upholdLabel = getUpholdLabels(item.targetType).command;
-  const dialogTexts = {
-    uphold: {
-      title: `${upholdLabel}: why?`,
-      detail: item.author
-        ? `@${item.author.username} is told the reason only.`
-        : 'The reason goes in the log.',
-    },
-    suspend: { title: `Suspend @${item.author?.username}`, detail: suspensionDetail },
-  };
-
+export function DecisionButtons({
+  item,
+  canApprove,
+  onDecide,
+  onOpenDialog,
+}: DecisionButtonsProps) {
   return (
     <>
       <ShortcutButton
         shortcut="s"
         disabled={item.author?.status !== 'active'}
-        onPress={() => setDialogAction('suspend')}
+        onPress={() => onOpenDialog('suspend')}
       >
         <Ban size={18} /> Suspend
       </ShortcutButton>
-      <ShortcutButton
-        shortcut="r"
-        className="button danger"
-        onPress={() => setDialogAction('uphold')}
-      >
-        <X size={18} /> {upholdLabel}
+      <ShortcutButton shortcut="r" className="button danger" onPress={() => onOpenDialog('uphold')}>
+        <X size={18} /> {getUpholdLabels(item.targetType).command}
       </ShortcutButton>
       {item.targetType === 'photo' ? (
         <ShortcutButton
@@ -56,14 +44,6 @@ export function DecisionButtons({ item, canApprove, onDecide }: DecisionButtonsP
         <ShortcutButton shortcut="d" onPress={() => onDecide({ item, action: 'dismiss' })}>
           <Check size={18} /> Dismiss
         </ShortcutButton>
-      )}
-      {dialogAction && (
-        <ReasonDialog
-          {...dialogTexts[dialogAction]}
-          suggestedReason={item.reports[0]?.reasonCode}
-          onPick={(justification) => onDecide({ item, action: dialogAction, ...justification })}
-          onClose={() => setDialogAction(null)}
-        />
       )}
     </>
   );

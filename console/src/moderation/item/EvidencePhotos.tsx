@@ -1,5 +1,6 @@
 import { Eye, EyeOff } from 'lucide-react';
 import { useState } from 'react';
+import { Dialog } from '../ui/Dialog';
 import { ShortcutButton } from '../ui/shortcuts';
 import { getFullPhotoUrl } from './itemQuery';
 
@@ -13,6 +14,12 @@ interface EvidencePhotosProps {
 export function EvidencePhotos({ photoUrls, startsBlurred, onLoad }: EvidencePhotosProps) {
   const [isBlurred, setIsBlurred] = useState(startsBlurred);
   const [hasFailed, setHasFailed] = useState(false);
+  const [enlargedPhoto, setEnlargedPhoto] = useState<{ url: string; label: string } | null>(null);
+  const photos = photoUrls.map((photoUrl, index) => ({
+    url: getFullPhotoUrl(photoUrl),
+    label:
+      photoUrls.length > 1 ? `Upload ${index + 1} of ${photoUrls.length}` : 'Upload under review',
+  }));
 
   if (hasFailed) {
     return (
@@ -26,19 +33,21 @@ export function EvidencePhotos({ photoUrls, startsBlurred, onLoad }: EvidencePho
   }
   return (
     <div className="photos" data-blurred={isBlurred}>
-      {photoUrls.map((photoUrl, index) => (
-        <div key={index} className="photo">
+      {photos.map((photo, index) => (
+        <button
+          key={index}
+          className="photo"
+          aria-haspopup="dialog"
+          disabled={isBlurred}
+          onClick={() => setEnlargedPhoto(photo)}
+        >
           <img
-            src={getFullPhotoUrl(photoUrl)}
-            alt={
-              photoUrls.length > 1
-                ? `Upload ${index + 1} of ${photoUrls.length}`
-                : 'Upload under review'
-            }
+            src={photo.url}
+            alt={photo.label}
             onLoad={onLoad}
             onError={() => setHasFailed(true)}
           />
-        </div>
+        </button>
       ))}
       {startsBlurred && (
         <ShortcutButton
@@ -49,6 +58,11 @@ export function EvidencePhotos({ photoUrls, startsBlurred, onLoad }: EvidencePho
           {isBlurred ? <Eye size={18} /> : <EyeOff size={18} />}
           {isBlurred ? 'Show photo' : 'Blur photo'}
         </ShortcutButton>
+      )}
+      {enlargedPhoto && (
+        <Dialog title="Photo" isFullScreen onClose={() => setEnlargedPhoto(null)}>
+          <img className="enlarged-photo" src={enlargedPhoto.url} alt={enlargedPhoto.label} />
+        </Dialog>
       )}
     </div>
   );

@@ -13,7 +13,7 @@ function ChatExcerpt({ messages }: Pick<Evidence, 'messages'>) {
           <p className="caption muted">
             <bdi>{authorName}</bdi> · @{authorUsername} · <Timestamp value={createdAt} />
           </p>
-          <div className="row">
+          <div className="pills">
             <p className="bubble user-text">{body}</p>
             {isReported && <span className="pill urgent">Reported</span>}
           </div>

@@ -6,7 +6,7 @@ export function WithdrawalDialog({ photoId, onClose }: { photoId: string; onClos
   const { api } = useConnection();
   const withdrawApproval = useModerationMutation<Justification>({
     sendRequest: (justification) => api.withdrawPhotoApproval({ photoId, ...justification }),
-    describeSuccess: () => 'Took back the approval',
+    describeRequest: () => 'Took back the approval',
   });
   return (
     <ReasonDialog

@@ -1,7 +1,7 @@
 .item {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 300px;
+  grid-template: minmax(0, 1fr) / minmax(0, 1fr) 18.75rem;
   gap: 16px;
   min-height: 0;
 }
@@ -52,17 +52,32 @@
   flex: 1;
   overflow: hidden;
   border-radius: var(--radius-photo);
+  padding: 0;
+  border: 0;
+  outline-offset: -2px;
   background: var(--background);
+}
+
+.photo:enabled {
+  cursor: zoom-in;
+}
+
+.enlarged-photo {
+  flex: 1;
+  min-height: 0;
+  width: 100%;
+  object-fit: contain;
 }
 
 .photo img {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   object-fit: contain;
 }
 
-[data-blurred='true'] img {
+[data-blurred='true'] .photo img {
   filter: blur(48px) grayscale(0.6);
 }
 
@@ -70,8 +85,9 @@
   position: absolute;
   bottom: 16px;
   left: 50%;
+  width: max-content;
+  max-width: 100%;
   translate: -50%;
-  white-space: nowrap;
 }
 
 .chat {
@@ -106,23 +122,34 @@
 
 .decision-bar > .button {
   flex: 1;
+  min-width: fit-content;
   min-height: 52px;
   padding-inline: 14px;
-  white-space: nowrap;
 }
 
 .counts > div {
   display: flex;
   justify-content: space-between;
+  gap: 8px;
   padding: 2px 0;
   font-size: 0.875rem;
 }
 
 .counts dd {
+  flex: none;
   font-weight: 600;
 }
 
-@media (max-width: 1100px) {
+/* Shown only where the reports are below the decision buttons. */
+.reported-reason {
+  display: none;
+}
+
+@media (max-width: 68.75em) {
+  .reported-reason {
+    display: block;
+  }
+
   .item {
     grid-template: auto / minmax(0, 1fr);
   }

@@ -1,7 +1,7 @@
 import type { ApiClient, ModerationItem } from '@pov/contract';
 import { v4 as createUuid } from 'uuid';
 import { useConnection } from '../connection';
-import { describeAction } from '../labels';
+import { describeActionOnUser } from '../labels';
 import type { Justification } from '../ui/ReasonDialog';
 import { useModerationMutation } from '../useModerationMutation';
 
@@ -33,7 +33,8 @@ export function useDecision(onError?: (error: Error, decision: Decision) => void
   const { api } = useConnection();
   return useModerationMutation<Decision>({
     sendRequest: (decision) => sendDecision(api, decision),
-    describeSuccess: ({ item, action }) => describeAction({ action, targetType: item.targetType }),
+    describeRequest: ({ item, action }) =>
+      describeActionOnUser({ action, targetType: item.targetType }, item.author),
     onError,
   });
 }

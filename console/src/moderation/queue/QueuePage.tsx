@@ -1,15 +1,17 @@
-import { CheckCheck } from 'lucide-react';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { ItemView } from '../item/ItemView';
 import type { Decision } from '../item/useDecision';
 import { WithdrawalDialog } from '../item/WithdrawalDialog';
 import { getItemTitle } from '../labels';
 import { useShortcut } from '../ui/shortcuts';
-import { EmptyState, QueryFallback } from '../ui/states';
+import { QueryFallback } from '../ui/states';
+import { EmptyQueue } from './EmptyQueue';
 import { QueueSidebar } from './QueueSidebar';
 import { useQueue } from './useQueue';
 
 export function QueuePage() {
+  const pageRef = useRef<HTMLElement>(null);
   const queue = useQueue();
   const { query, selectedId, selectedEntry } = queue;
   const [lastApprovedId, setLastApprovedId] = useState<string | null>(null);
@@ -21,20 +23,14 @@ export function QueuePage() {
 
   function decideItem(decision: Decision): void {
     if (decision.action === 'approve') setLastApprovedId(decision.item.id);
-    queue.decideItem(decision);
+    flushSync(() => queue.decideItem(decision));
+    // In one column, the next item would otherwise open below the list, out of view.
+    pageRef.current?.querySelector('article')?.scrollIntoView({ block: 'nearest' });
   }
 
   function renderSelection() {
     if (!query.data) return <QueryFallback query={query} />;
-    if (!selectedId) {
-      return (
-        <EmptyState
-          icon={CheckCheck}
-          title="All clear"
-          detail="New photos and reports appear here as they arrive."
-        />
-      );
-    }
+    if (!selectedId) return <EmptyQueue queue={queue} />;
     return (
       <ItemView
         key={selectedId}
@@ -51,7 +47,7 @@ export function QueuePage() {
   }
 
   return (
-    <main className="queue-page">
+    <main ref={pageRef} className="queue-page">
       <QueueSidebar queue={queue} />
       {renderSelection()}
       <p aria-live="polite" className="visually-hidden">

@@ -1,4 +1,4 @@
-import { formatNumber, queueFilters } from '@pov/contract';
+import { formatNumber, queueFilters, queueLimits } from '@pov/contract';
 import { upperFirst } from 'es-toolkit';
 import { useShortcut } from '../ui/shortcuts';
 import { Age } from '../ui/time';
@@ -18,7 +18,7 @@ export function QueueSidebar({ queue }: { queue: Queue }) {
   };
 
   return (
-    <div className="stack compact">
+    <div className="queue-sidebar stack compact">
       <h1>Queue</h1>
       <dl className="card statistics" data-urgent={Boolean(data?.urgentCount)}>
         {Object.entries(statistics).map(([label, value]) => (
@@ -55,6 +55,12 @@ export function QueueSidebar({ queue }: { queue: Queue }) {
             <button className="button plain" onClick={queue.loadMore}>
               Show more
             </button>
+          </li>
+        )}
+        {data?.items.length === queueLimits.maxItemCount && (
+          <li className="queue-end caption muted">
+            These are the first {formatNumber(queueLimits.maxItemCount)}. Any others follow as you
+            decide.
           </li>
         )}
       </ul>

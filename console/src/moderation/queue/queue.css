@@ -1,12 +1,16 @@
 .queue-page {
   display: grid;
-  grid-template: minmax(0, 1fr) / 320px minmax(0, 1fr);
+  grid-template: minmax(0, 1fr) / min(20rem, 36vw) minmax(0, 1fr);
   gap: 16px;
 }
 
+.queue-sidebar {
+  container-type: inline-size;
+}
+
 .statistics {
-  display: flex;
-  justify-content: space-around;
+  display: grid;
+  grid-template-columns: repeat(4, auto);
   gap: 8px;
   padding: 12px;
   text-align: center;
@@ -58,6 +62,10 @@
   border-color: var(--accent);
 }
 
+.queue-end {
+  padding: 12px;
+}
+
 .queue-icon {
   display: grid;
   flex: none;
@@ -73,7 +81,7 @@
   color: var(--on-accent);
 }
 
-@media (max-width: 1100px) {
+@media (max-width: 68.75em), (max-height: 34em) {
   .queue-list {
     flex: none;
     max-height: 60dvh;
@@ -86,6 +94,16 @@
   }
 
   .queue-list {
-    max-height: 170px;
+    max-height: 10.625rem;
+  }
+}
+
+@container (max-width: 17rem) {
+  .statistics {
+    grid-template-columns: 1fr 1fr;
+  }
+
+  .queue-row .caption {
+    white-space: normal;
   }
 }

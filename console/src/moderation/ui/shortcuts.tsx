@@ -30,23 +30,31 @@ export function useShortcut(
 
 interface ShortcutButtonProps extends ComponentProps<'button'> {
   shortcut: string;
+  /** Off by default, so that a double click or a held Enter never decides a second item. */
+  allowsRepeat?: boolean;
   onPress: () => unknown;
 }
 
 /** A button that shows its key, and that the key presses. */
 export function ShortcutButton({
   shortcut,
+  allowsRepeat = false,
   onPress,
   children,
   ...buttonProps
 }: ShortcutButtonProps) {
-  useShortcut(shortcut, onPress, { isEnabled: !buttonProps.disabled });
+  useShortcut(shortcut, onPress, { isEnabled: !buttonProps.disabled, allowsRepeat });
   return (
     <button
       type="button"
       className="button"
       aria-keyshortcuts={shortcut}
-      onClick={onPress}
+      onClick={({ detail: clickCount }) => {
+        if (allowsRepeat || clickCount <= 1) onPress();
+      }}
+      onKeyDown={(event) => {
+        if (event.key === 'Enter' && event.repeat && !allowsRepeat) event.preventDefault();
+      }}
       {...buttonProps}
     >
       {children}

@@ -4,6 +4,10 @@
   gap: 12px;
 }
 
+.row.wrapping {
+  flex-wrap: wrap;
+}
+
 .stack.compact {
   gap: 12px;
 }
@@ -52,7 +56,8 @@ strong {
 }
 
 time {
-  white-space: nowrap;
+  display: inline-block;
+  overflow-wrap: normal;
 }
 
 dl,
@@ -63,12 +68,12 @@ dd {
 kbd {
   display: inline-block;
   flex: none;
-  min-width: 20px;
+  min-width: 1.25rem;
   padding: 0 5px;
   border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
   border-radius: 6px;
   font:
-    600 0.6875rem/18px system-ui,
+    600 0.6875rem/1.125rem system-ui,
     sans-serif;
   text-align: center;
 }
@@ -81,10 +86,9 @@ kbd {
 }
 
 .pill {
-  flex: none;
   padding: 3px 10px;
   border: 1px solid var(--line);
-  border-radius: var(--radius-pill);
+  border-radius: 1rem;
   font-size: 0.8125rem;
   font-weight: 600;
 }
@@ -101,7 +105,7 @@ kbd {
 }
 
 .chip {
-  min-height: 40px;
+  min-height: 44px;
   padding: 0 16px;
   border: 1px solid var(--line);
   border-radius: var(--radius-pill);
@@ -134,7 +138,10 @@ kbd {
 }
 
 .link-button {
-  margin-left: 8px;
+  display: block;
+  min-height: 44px;
+  margin: -10px 0;
+  padding: 0;
   border: 0;
   background: none;
   color: var(--accent);
@@ -189,10 +196,22 @@ kbd {
 }
 
 .dialog {
-  width: min(440px, 100%);
-  padding-top: 14px;
+  width: 27.5rem;
+  max-width: calc(100% - 24px);
+  max-height: calc(100% - 24px);
+  padding: 14px clamp(16px, 5vw, 24px) 20px;
   border: 1px solid var(--line);
   color: inherit;
+}
+
+.dialog[data-full-screen='true'],
+.dialog[data-full-screen='true'] > .stack {
+  width: 100%;
+  height: 100%;
+}
+
+.dialog .icon-button {
+  align-self: start;
 }
 
 .dialog::backdrop {
@@ -204,12 +223,14 @@ kbd {
   display: flex;
   align-items: center;
   justify-content: space-between;
+  gap: 12px;
   width: 100%;
-  min-height: 38px;
+  min-height: 44px;
+  padding-block: 0.375rem;
 }
 
 .reason-option {
-  padding: 0 12px;
+  padding-inline: 12px;
   border: 0;
   border-radius: 10px;
   background: none;
@@ -217,26 +238,55 @@ kbd {
   cursor: pointer;
 }
 
-.reason-option:hover,
+.reason-option:disabled {
+  opacity: 0.45;
+  cursor: default;
+}
+
+.reason-option:enabled:hover,
 .reason-option:focus {
   outline-offset: -2px;
   background: var(--soft-accent);
 }
 
-.toast {
+.toasts {
   position: fixed;
   right: 24px;
   bottom: 24px;
-  max-width: 300px;
+  width: min(18.75rem, 100% - 48px);
+  max-height: 50dvh;
+  overflow-y: auto;
+  pointer-events: none;
+}
+
+.toast {
+  margin-top: 8px;
   padding: 12px 16px;
   border-radius: var(--radius-control);
   background: var(--text);
   color: var(--background);
   font-size: 0.875rem;
   font-weight: 600;
-  pointer-events: none;
 }
 
-.toast[data-error='true'] {
+.error-toast {
+  display: flex;
+  align-items: start;
   background: var(--danger);
+  pointer-events: auto;
+}
+
+.error-toast > .icon-button {
+  margin: -10px -14px 0 0;
+  outline-color: currentColor;
+  outline-offset: -4px;
+  background: none;
+}
+
+/* Without the context column, the decision buttons are at the bottom right. */
+@media (max-width: 68.75em) {
+  .toasts {
+    top: 0;
+    bottom: auto;
+  }
 }

@@ -1,10 +1,9 @@
 import { formatNumber, reasonCodeLabels, type UserHistory } from '@pov/contract';
-import type { ReactNode } from 'react';
 import { describeAction } from '../labels';
 import { Age } from '../ui/time';
-import { UnsuspendButton } from './SuspensionButtons';
+import { SuspensionControls } from './SuspensionControls';
 
-export function UserHistoryCard({ user, children }: { user: UserHistory; children?: ReactNode }) {
+export function UserHistoryCard({ user, canSuspend }: { user: UserHistory; canSuspend: boolean }) {
   const [initial = ''] = user.displayName;
   const counts = {
     Asks: user.askCount,
@@ -21,7 +20,7 @@ export function UserHistoryCard({ user, children }: { user: UserHistory; childre
           {initial.toUpperCase()}
         </span>
         <div className="fill">
-          <h2 className="small-heading">{user.displayName}</h2>
+          <h2 className="small-heading user-text">{user.displayName}</h2>
           <p className="caption muted">
             @{user.username} · {user.city}
           </p>
@@ -44,8 +43,7 @@ export function UserHistoryCard({ user, children }: { user: UserHistory; childre
           </div>
         ))}
       </dl>
-      {user.status === 'suspended' && <UnsuspendButton user={user} />}
-      {children}
+      <SuspensionControls user={user} canSuspend={canSuspend} />
       <ul className="plain-list divided" aria-label="Past actions">
         {user.actions.length === 0 && (
           <li className="muted">No action has been taken on this user.</li>
