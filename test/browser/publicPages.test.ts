@@ -106,6 +106,8 @@ test('a user signs in with a code, downloads their data and deletes their accoun
   ]);
   expect(JSON.parse(await readFile(await download.path(), 'utf8')).account.id).toBe(user.id);
 
+  expect(await page.getByRole('button', { name: 'Delete for good' }).isDisabled()).toBe(true);
+  await page.getByRole('checkbox', { name: "can't be undone" }).check();
   await pressButton(page, 'Delete for good');
   await waitForText(page, 'Your account is deleted');
   await expect(user.api.getMe()).rejects.toMatchObject({ code: 'signed_out' });

@@ -17,6 +17,8 @@ export function DeletionConfirmation({
   onSignedOut,
 }: DeletionConfirmationProps) {
   const [api] = useState(() => createWebClient({ token }));
+  // This view replaces the sign-in form, so a second tap on its button can land on any button here.
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const userQuery = useQuery({
     queryKey: ['getMe', token],
     queryFn: () => api.getMe(),
@@ -79,15 +81,27 @@ export function DeletionConfirmation({
     <Outcome icon={TriangleAlert} title={`Delete @${username}?`}>
       <p className="muted">
         <bdi>{displayName}</bdi> · {city}
-        <br />
-        This can't be undone.
       </p>
       <ErrorText message={error && describeError(error)} />
       <button className="button" disabled={isBusy} onClick={() => download.mutate()}>
         <Download size={18} aria-hidden />
         {download.isPending ? 'Preparing your file…' : 'Download my data'}
       </button>
-      <button className="button danger" disabled={isBusy} onClick={() => deletion.mutate()}>
+      <div className="choices">
+        <label>
+          <input
+            type="checkbox"
+            checked={isConfirmed}
+            onChange={(event) => setIsConfirmed(event.target.checked)}
+          />
+          I understand this can't be undone
+        </label>
+      </div>
+      <button
+        className="button danger"
+        disabled={isBusy || !isConfirmed}
+        onClick={() => deletion.mutate()}
+      >
         Delete for good
       </button>
       <button className="button plain" disabled={isBusy} onClick={() => signOut.mutate()}>

@@ -131,12 +131,17 @@ footer nav a[aria-current] {
   color: var(--accent);
 }
 
-/* The report form */
+/* Forms */
 
 .choices {
   margin: 0;
   padding: 0;
   border: 0;
+  text-align: start;
+}
+
+.centered > .choices {
+  align-self: center;
 }
 
 .choices legend {
