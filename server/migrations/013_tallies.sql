@@ -1,3 +1,6 @@
+-- No vote may commit between the copy and the drop.
+lock table asks;
+
 -- Apart from `asks`, so that a vote rewrites a narrow row with one index. The pages of `asks` then
 -- stay all-visible, which the feeds' index-only scans need.
 create table tallies (
@@ -10,9 +13,6 @@ create table tallies (
 ) with (fillfactor = 70); -- Free space lets a vote update the row without touching the index.
 
 alter table tallies enable row level security;
-
--- No vote may commit between the copy and the drop.
-lock table asks;
 
 insert into tallies select id, count_yes, count_no, count_a, count_b, version from asks;
 

@@ -119,3 +119,12 @@ test.each([
     expect(await countRows()).toEqual(rowCounts);
   },
 );
+
+test('a malformed URL is refused in the usual form', async () => {
+  const response = await fetch(`${world.serverUrl}/api/asks/%zz`);
+  expect({ status: response.status, ...(await response.json()) }).toEqual({
+    status: 400,
+    code: 'invalid_input',
+    message: "That address isn't valid.",
+  });
+});

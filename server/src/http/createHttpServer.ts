@@ -1,9 +1,10 @@
-import { limits, serverTimeHeader } from '@pov/contract';
+import { createApiError, limits, serverTimeHeader } from '@pov/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { redactError } from './redactError';
 import { registerDrain } from './registerDrain';
+import { sendError } from './registerErrorHandlers';
 
 /** Long enough to upload a photo on a weak signal. */
 const requestTimeoutMs = 120_000;
@@ -19,6 +20,12 @@ export function createHttpServer(settings: Settings): FastifyInstance {
     bodyLimit: limits.jsonBytes,
     requestTimeout: requestTimeoutMs,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    // No hook runs for a URL that the router cannot decode.
+    frameworkErrors: (_error, _request, reply) =>
+      void sendError(
+        reply,
+        createApiError('invalid_input', { message: "That address isn't valid." }),
+      ),
     logger: {
       level: settings.logLevel,
       serializers: {

@@ -24,7 +24,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): ApiError | nul
   return isClientError ? createApiError('invalid_input', { message: error.message }) : null;
 }
 
-function sendError(reply: FastifyReply, { status, code, message }: ApiError): FastifyReply {
+export function sendError(reply: FastifyReply, { status, code, message }: ApiError): FastifyReply {
   return reply.code(status).type('application/json').send({ code, message });
 }
 

@@ -40,8 +40,10 @@ begin
   order by id for no key update;
   perform from asks where id in (select list_dependent_ask_ids(own_id))
   order by id for no key update;
-  perform remove_ask(id, 'deletedCartPhoto') from asks
-  where id in (select list_dependent_ask_ids(own_id)) and owner_id <> own_id;
+  -- Without the ask's id, since a push about a deleted ask is not sent.
+  perform notify_users(array[owner_id], 'ask_removed', p_data => '{"reasonCode": "deletedCartPhoto"}')
+  from asks
+  where id in (select list_dependent_ask_ids(own_id)) and owner_id <> own_id and state <> 'removed';
   update asks set state = 'removed', deleted_at = now()
   where id in (select list_dependent_ask_ids(own_id)) and deleted_at is null;
 

@@ -1,9 +1,9 @@
 -- The steps of the `purge_deleted_data` job. Each call is one short transaction.
 
--- It has no job key, whose row lock could deadlock with the caller's later locks.
+-- The queue runs these one at a time. A job key's row lock could deadlock with the caller's later locks.
 create function queue_purge() returns void language plpgsql as $$
 begin
-  perform graphile_worker.add_job('purge_deleted_data');
+  perform graphile_worker.add_job('purge_deleted_data', queue_name => 'purge_deleted_data');
 end $$;
 
 -- Runs of the job can overlap, and their steps lock the same rows in different orders.

@@ -122,6 +122,7 @@ end $$;
 -- Counts follow the rows when votes are deleted with their voter's account.
 create function subtract_deleted_votes() returns trigger language plpgsql as $$
 begin
+  perform from asks where id in (select ask_id from deleted_votes) order by id for no key update;
   perform add_to_count(ask_id, choice, -vote_count)
   from (
     select ask_id, choice, count(*)::integer as vote_count
