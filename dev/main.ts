@@ -1,6 +1,7 @@
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
+import { exitWithMessage } from '../production/src/exitWithMessage';
 import { buildDatabaseUrl, ensureDatabase, getServerUrl } from './server/databases';
 import { startDevServer } from './server/startDevServer';
 
@@ -9,11 +10,6 @@ const databaseUrl = process.env.DATABASE_URL
   ? getServerUrl()
   : buildDatabaseUrl('photo_opinion_voting_dev');
 const { host, pathname } = new URL(databaseUrl);
-
-function exitWithMessage(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
 
 await ensureDatabase(databaseUrl).catch((error: NodeJS.ErrnoException) =>
   exitWithMessage(

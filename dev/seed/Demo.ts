@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ApiClient, Ask, Choice, Input, User } from '@pov/contract';
+import type { ApiClient, Ask, ChatMessage, Choice, Input, User } from '@pov/contract';
 import type { DemoName } from './demoPeople';
 import { renderPicture, type Picture } from './pictures/renderPicture';
 
@@ -49,4 +49,32 @@ export async function castVote(
   reason?: string,
 ): Promise<void> {
   await voter.api.castVote({ id: randomUUID(), askId: ask.id, choice, reason });
+}
+
+export async function createFriendship(requester: DemoUser, recipient: DemoUser): Promise<void> {
+  await requester.api.addFriend({ username: recipient.username });
+  await recipient.api.addFriend({ username: requester.username });
+}
+
+/** Returns the circle's id. */
+export async function createCircle(
+  owner: DemoUser,
+  name: string,
+  members: DemoUser[],
+): Promise<string> {
+  const { id: circleId } = await owner.api.createCircle({ id: randomUUID(), name });
+  for (const member of members) {
+    await owner.api.inviteMember({ circleId, userId: member.id });
+    await member.api.joinCircle({ circleId });
+  }
+  return circleId;
+}
+
+export function sendMessage(
+  circleId: string,
+  author: DemoUser,
+  body: string,
+  quoted?: ChatMessage,
+): Promise<ChatMessage> {
+  return author.api.sendMessage({ circleId, id: randomUUID(), body, replyToId: quoted?.id });
 }

@@ -1,28 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { CartItem, ChatMessage } from '@pov/contract';
-import { castVote, uploadPicture, type Demo, type DemoUser } from './Demo';
+import type { CartItem } from '@pov/contract';
+import {
+  castVote,
+  createCircle,
+  sendMessage,
+  uploadPicture,
+  type Demo,
+  type DemoUser,
+} from './Demo';
 import { drawBag } from './pictures/accessories';
 import { drawDress } from './pictures/clothes';
 import type { Picture } from './pictures/renderPicture';
-
-/** Returns the circle's id. */
-async function createCircle(owner: DemoUser, name: string, members: DemoUser[]): Promise<string> {
-  const { id: circleId } = await owner.api.createCircle({ id: randomUUID(), name });
-  for (const member of members) {
-    await owner.api.inviteMember({ circleId, userId: member.id });
-    await member.api.joinCircle({ circleId });
-  }
-  return circleId;
-}
-
-function sendMessage(
-  circleId: string,
-  author: DemoUser,
-  body: string,
-  quoted?: ChatMessage,
-): Promise<ChatMessage> {
-  return author.api.sendMessage({ circleId, id: randomUUID(), body, replyToId: quoted?.id });
-}
 
 async function seedCart(circleId: string, { people, waitForJobs }: Demo): Promise<void> {
   const { sam, maya, lena, priya } = people;

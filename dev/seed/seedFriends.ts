@@ -1,9 +1,4 @@
-import type { Demo, DemoUser } from './Demo';
-
-async function createFriendship(requester: DemoUser, recipient: DemoUser): Promise<void> {
-  await requester.api.addFriend({ username: recipient.username });
-  await recipient.api.addFriend({ username: requester.username });
-}
+import { createFriendship, type Demo } from './Demo';
 
 /** Sam has a request from Omar to answer, and Jon left to find in the preview's contacts. */
 export async function seedFriends({ people, crowd }: Demo): Promise<void> {

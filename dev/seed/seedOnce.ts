@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { createApiClient, type ApiClient } from '@pov/contract';
-import { createServer, migrateDatabase, type ServerOptions } from '@pov/server';
+import { createServer, setModeratorRole, migrateDatabase, type ServerOptions } from '@pov/server';
 import { createLocalMessageSender } from '../server/createLocalMessageSender';
 import { runStatement } from '../server/databases';
 import type { Demo, DemoUser } from './Demo';
@@ -75,11 +75,7 @@ export async function seedOnce({ databaseUrl, settings, ports }: ServerOptions):
 
   try {
     await signIn(moderatorContact);
-    await runStatement(
-      databaseUrl,
-      'update app.accounts set is_moderator = true where contact = $1',
-      [moderatorContact],
-    );
+    await setModeratorRole(databaseUrl, moderatorContact, true);
 
     const people = await Promise.all(
       Object.entries(demoPeople).map(async ([name, person]) => [

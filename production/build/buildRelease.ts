@@ -1,6 +1,6 @@
 import { cp, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { build as runEsbuild } from 'esbuild';
+import { build as runEsbuild, type BuildOptions } from 'esbuild';
 import { build as runVite, mergeConfig, type InlineConfig, type Plugin } from 'vite';
 import { consoleViteConfig } from '../../console/viteConfig';
 import { assertNoTooling, repositoryDirectory } from './assertNoTooling';
@@ -11,24 +11,28 @@ const serverEntryPoints = {
   scorePhoto: 'production/src/screening/scorePhoto.ts',
 };
 
+export const serverBuildOptions = {
+  absWorkingDir: repositoryDirectory,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  sourcesContent: false,
+  // Packages load from node_modules. The workspaces are TypeScript, so they are compiled in.
+  packages: 'external',
+  alias: { '@pov/contract': './contract/src', '@pov/server': './server/src' },
+} satisfies BuildOptions;
+
 export async function bundleServer(
   entryPoints: Record<string, string>,
   outputDirectory: string,
 ): Promise<void> {
   const { metafile } = await runEsbuild({
-    absWorkingDir: repositoryDirectory,
+    ...serverBuildOptions,
     entryPoints,
     outdir: outputDirectory,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    sourcemap: true,
-    sourcesContent: false,
     metafile: true,
-    // Packages load from node_modules. The workspaces are TypeScript, so they are compiled in.
-    packages: 'external',
-    alias: { '@pov/contract': './contract/src', '@pov/server': './server/src' },
   });
   assertNoTooling(Object.keys(metafile.inputs));
 }

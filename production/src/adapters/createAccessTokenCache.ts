@@ -1,5 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
-import { SignJWT } from 'jose';
+import { createSigner } from 'fast-jwt';
 
 /** The fields used from the JSON key file of a Google service account. */
 export interface ServiceAccount {
@@ -14,23 +13,22 @@ const expiryMarginSeconds = 60;
 
 /** OAuth 2.0 tokens by the JWT bearer grant. Google's own library needs Node 22. */
 export function createAccessTokenCache(account: ServiceAccount, timeoutMs: number) {
-  const privateKey = createPrivateKey(account.private_key);
+  const signAssertion = createSigner({
+    key: account.private_key,
+    algorithm: 'RS256',
+    iss: account.client_email,
+    aud: account.token_uri,
+    expiresIn: '10m',
+  });
   let cachedToken: { value: string; expiresAtMs: number } | null = null;
   let pendingRequest: Promise<string> | null = null;
 
   async function requestToken(): Promise<string> {
-    const assertion = await new SignJWT({ scope })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuer(account.client_email)
-      .setAudience(account.token_uri)
-      .setIssuedAt()
-      .setExpirationTime('10m')
-      .sign(privateKey);
     const response = await fetch(account.token_uri, {
       method: 'POST',
       body: new URLSearchParams({
         grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
-        assertion,
+        assertion: signAssertion({ scope }),
       }),
       signal: AbortSignal.timeout(timeoutMs),
     });

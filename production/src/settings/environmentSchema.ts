@@ -27,7 +27,7 @@ function createChoiceSetting<const Value extends string>(values: Value[]) {
 /** docs/operations.md describes each variable. */
 export const environmentSchema = object({
   DATABASE_URL: createUrlSetting('postgres://', 'postgresql://').required(required),
-  // The job queue holds one connection, and its workers compete with requests for the others.
+  // Votes can hold three connections, and jobs compete with requests for the others.
   DATABASE_POOL_SIZE: createIntegerSetting(4, 1000).default(defaultSettings.databasePoolSize),
   DATABASE_QUERY_TIMEOUT_MS: createIntegerSetting(1000).default(
     defaultSettings.databaseQueryTimeoutMs,

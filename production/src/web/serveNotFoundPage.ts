@@ -1,4 +1,5 @@
 import type { Server } from '@pov/server';
+import type { RouteShorthandOptions } from 'fastify';
 
 const apiUrlPattern = /^\/api(\/|\?|$)/;
 
@@ -6,7 +7,7 @@ const apiUrlPattern = /^\/api(\/|\?|$)/;
 export function serveNotFoundPage(
   server: Server,
   readHtml: () => string | Promise<string>,
-  routeOptions: { helmet?: false } = {},
+  routeOptions: RouteShorthandOptions = {},
 ): void {
   server.get('/*', routeOptions, async (request, reply) => {
     if (apiUrlPattern.test(request.url)) return reply.callNotFound();

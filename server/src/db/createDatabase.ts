@@ -23,7 +23,7 @@ export interface Queries {
 }
 
 export interface Database {
-  /** Runs as the owner, outside row-level security. For jobs and plumbing, never for a route. */
+  /** Runs as the owner, outside row-level security. For jobs and plumbing, never for a user's query. */
   system: Queries;
   /** Throws `unavailable` while too many queries wait for a connection. */
   assertCapacity(): void;

@@ -1,4 +1,4 @@
--- Other users' rows are reached through `get_profile` alone.
+-- Other users' rows are reached only as `build_profile` gives them.
 create policy own_row on users for select using (id = current_user_id());
 create policy own_rows on sessions using (account_id = current_user_id());
 

@@ -6,11 +6,9 @@ create policy shown_in_ask on photos for select using (
 
 -- `tallies` has no grant: `get_ask_details` gives the counts to those who may see the split.
 grant select (
-  id, position, owner_id, question, kind, photo_a_id, photo_b_id, photo_aspect_ratio, audience,
-  circle_id, city, state, live_at, live_position, ends_at, boosted_until, decision, removal_reason,
-  created_at
+  id, position, live_position, owner_id, circle_id, question, photo_a_id, photo_b_id, state
 ) on asks to app_request;
 
 grant execute on function
-  create_ask, decide, open_ask_to_everyone, delete_ask, get_current_state, get_ask_details
+  create_ask, decide, open_ask_to_everyone, delete_ask, get_ask_details
 to app_request;

@@ -119,7 +119,7 @@ $$;
 
 create function record_message_deletion() returns trigger language plpgsql as $$
 begin
-  -- In a cascade from its circle or its author, the message is already hidden from everyone.
+  -- Once its circle or its author is deleted, the message is already hidden from everyone.
   if exists (select from circles where id = old.circle_id)
     and exists (select from users where id = old.author_id)
   then

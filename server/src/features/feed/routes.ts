@@ -1,5 +1,6 @@
 import { limits } from '@pov/contract';
 import sql from 'sql-template-tag';
+import { buildPage } from '../../db/queryPage';
 import type { Services } from '../../feature';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { presentAskPage, type AskRow } from '../asks/presentAsk';
@@ -9,11 +10,8 @@ export function createFeedRoutes({ signer }: Services): Route[] {
     defineRoute('listFeed', async ({ db, session, input }) => {
       const rows = await db.queryRows<AskRow & { nextCursor: string }>(sql`
         select * from list_feed(${input.tab}, ${input.cursor}, ${limits.pageSize + 1})`);
-      const pageRows = rows.slice(0, limits.pageSize);
-      return presentAskPage(signer, session, {
-        items: pageRows,
-        cursor: (rows.length > limits.pageSize && pageRows.at(-1)?.nextCursor) || null,
-      });
+      const page = buildPage(rows, limits.pageSize, ({ nextCursor }) => nextCursor);
+      return presentAskPage(signer, session, page);
     }),
   ];
 }

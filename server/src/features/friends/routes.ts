@@ -1,6 +1,6 @@
 import { limits, type Person, type Profile } from '@pov/contract';
 import sql from 'sql-template-tag';
-import { queryPage } from '../../db/queryPage';
+import { buildPage, queryPage } from '../../db/queryPage';
 import type { Services } from '../../feature';
 import { defineRoute, type Route } from '../../http/defineRoute';
 import { computeContactKeyFromHash } from '../accounts/contactKeys';
@@ -9,13 +9,11 @@ import { presentAskPage, type AskRow } from '../asks/presentAsk';
 export function createFriendRoutes({ signer }: Services): Route[] {
   return [
     defineRoute('listFriends', async ({ db, input: { q = '', cursor = '' } }) => {
-      // The extra row shows whether another page follows.
       const rows = await db.queryRows<{ profile: Profile; sortKey: string }>(
         sql`select * from list_friends(${q}, ${cursor}, ${limits.friendPageSize + 1})`,
       );
-      const pageRows = rows.slice(0, limits.friendPageSize);
-      const cursorRow = rows.length > pageRows.length ? pageRows.at(-1) : undefined;
-      return { items: pageRows.map(({ profile }) => profile), cursor: cursorRow?.sortKey ?? null };
+      const page = buildPage(rows, limits.friendPageSize, ({ sortKey }) => sortKey);
+      return { ...page, items: page.items.map(({ profile }) => profile) };
     }),
 
     defineRoute('countFriends', ({ db }) =>

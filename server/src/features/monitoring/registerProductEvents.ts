@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
+import { startPeriodicTask } from '../../jobs/startPeriodicTask';
 import type { ProductEvent } from '../../ports';
 import { productEvents } from './productEvents';
 
@@ -44,9 +45,9 @@ export function registerProductEvents(
     done();
   });
 
-  const flushTimer = setInterval(() => void flushEvents().catch(reportError), flushIntervalMs);
+  const stopFlushing = startPeriodicTask(flushEvents, flushIntervalMs, reportError);
   server.addHook('preClose', async () => {
-    clearInterval(flushTimer);
+    await stopFlushing();
     await flushEvents().catch(reportError);
   });
 }

@@ -1,13 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
-import type { PhotoSize } from '@pov/contract';
 import type { Session } from '../../db/createDatabase';
 import type { Signer } from '../../http/createSigner';
 
 const millisecondsPerDay = 86_400_000;
-
-export function buildStoreKey(photoId: string, size: PhotoSize): string {
-  return `${photoId}-${size}.jpg`;
-}
 
 function getUtcDayNumber(): number {
   return Math.floor(Date.now() / millisecondsPerDay);

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 import type { Job } from '../../jobs/Job';
-import { buildStoreKey } from './addresses';
+import { buildStoreKey } from './buildStoreKey';
 
 export function createPhotoJobs({ database: { system }, ports }: Services): Job[] {
   return [

@@ -3,7 +3,8 @@ import { bulkhead } from 'cockatiel';
 import sql from 'sql-template-tag';
 import type { Services } from '../../feature';
 import { defineManualRoute, type Route } from '../../http/defineRoute';
-import { buildStoreKey, verifyPhotoGrant } from './addresses';
+import { verifyPhotoGrant } from './addresses';
+import { buildStoreKey } from './buildStoreKey';
 import { derivePhotoId } from './derivePhotoId';
 import { encodePhoto } from './encodePhoto';
 

@@ -2,7 +2,7 @@ import { camelCase, chunk, omit } from 'es-toolkit';
 import sql, { empty, raw } from 'sql-template-tag';
 import type { RequestContext } from '../../http/defineRoute';
 import type { PhotoStore } from '../../ports';
-import { buildStoreKey } from '../photos/addresses';
+import { buildStoreKey } from '../photos/buildStoreKey';
 
 type RunTransaction = RequestContext<'exportData'>['runTransaction'];
 type Row = Record<string, unknown>;

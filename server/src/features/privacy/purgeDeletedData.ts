@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Queries } from '../../db/createDatabase';
 import type { Services } from '../../feature';
 import type { PhotoStore } from '../../ports';
-import { buildStoreKey } from '../photos/addresses';
+import { buildStoreKey } from '../photos/buildStoreKey';
 
 const concurrentPhotoDeletions = 8;
 

@@ -76,14 +76,8 @@ end $$;
 -- 'teen' or 'adult', or null for a user who is suspended, deleted or unknown.
 create function get_active_age_group(p_user_id uuid) returns text
 language plpgsql stable as $$
-declare
-  person record;
 begin
-  select birth_date, time_zone into person from users where id = p_user_id and status = 'active';
-  if not found then
-    return null;
-  end if;
-  return case when is_teen(person.birth_date, person.time_zone) then 'teen' else 'adult' end;
+  return (select case when is_teen then 'teen' else 'adult' end from active_users where id = p_user_id);
 end $$;
 
 -- Whether either photo is a cart's whose uploader the viewer may not see, or whose item they reported.

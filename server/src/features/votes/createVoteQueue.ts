@@ -33,6 +33,7 @@ export function createVoteQueue(
 ): (request: VoteRequest) => Promise<CastVoteResult> {
   const announceTally = createTallyAnnouncer(services);
 
+  /** `cast_vote_batch` switches to the request role itself, which saves two round trips. */
   function commitVotes(requests: VoteRequest[]): Promise<VoteOutcome[]> {
     return services.database.system.queryRows(
       sql`select * from cast_vote_batch(${JSON.stringify(requests)})`,

@@ -9,5 +9,5 @@ create policy reasons_on_own_asks on votes for select using (
 
 grant select on votes to app_request;
 grant execute on function
-  cast_vote, cast_votes, cast_vote_batch, lock_vote_rows, set_reason, build_vote
+  cast_vote, cast_votes, cast_vote_batch, lock_vote_rows, set_reason
 to app_request;

@@ -1,0 +1,5 @@
+import type { PhotoSize } from '@pov/contract';
+
+export function buildStoreKey(photoId: string, size: PhotoSize): string {
+  return `${photoId}-${size}.jpg`;
+}
