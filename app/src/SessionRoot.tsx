@@ -6,7 +6,7 @@ import { LiveProvider } from './api/live';
 import { useSession } from './api/session';
 import { SignInFlow } from './features/accounts/SignInFlow';
 import { CrashBoundary } from './features/monitoring/CrashBoundary';
-import { ToastHost } from './ui/Toast';
+import { ToastEffects } from './ui/Toast';
 
 /** Each session gets atoms and a cache of its own, so nothing carries over to the next account. */
 export function SessionRoot({ serverUrl }: { serverUrl: string }) {
@@ -25,7 +25,7 @@ export function SessionRoot({ serverUrl }: { serverUrl: string }) {
             <SignInFlow />
           )}
         </CrashBoundary>
-        <ToastHost />
+        <ToastEffects />
       </ApiProvider>
     </AtomProvider>
   );

@@ -6,12 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/IconButton';
 import { KeyboardAwareScrollView } from '../ui/KeyboardAwareScrollView';
 import { Column, layoutStyles, Row } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { useIsSheetOpen } from '../ui/Sheet';
+import { maxTitleScale, Text } from '../ui/Text';
 import { createStyles, spacing } from '../ui/theme';
+import { Toast } from '../ui/Toast';
 import { useScreenReaderFocus } from '../ui/useScreenReaderFocus';
 import { useIsFocused, useNavigation } from './navigation';
 
-const maxTitleScale = 1.3;
+/** An open sheet shows the toast itself. */
+export function ScreenToast() {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
+  return isFocused && !isSheetOpen ? <Toast /> : null;
+}
 
 interface ScreenProps {
   title: string;
@@ -80,6 +87,7 @@ export function Screen({
         {actions}
       </Row>
       <Column fills>{children}</Column>
+      <ScreenToast />
       {Boolean(footer) && (
         <Column gap="sm" style={styles.footer}>
           {footer}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column } from './layout';
 import { createStyles } from './theme';
 
 /** Shrinks the app above the keyboard. Android needs this too, since it draws edge to edge. */
@@ -15,8 +14,7 @@ export function KeyboardAvoidingRoot({ children }: { children: ReactNode }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.root}
     >
-      {/* An absolutely positioned child, such as the toast, would ignore its parent's padding. */}
-      <Column fills>{children}</Column>
+      {children}
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,4 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, type ReactNode } from 'react';
 import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -7,8 +7,9 @@ import { IconButton } from './IconButton';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { Column, layoutStyles, Row } from './layout';
 import { useAnimatedTarget } from './motion';
-import { Text } from './Text';
+import { maxTitleScale, Text } from './Text';
 import { createStyles, overlayColors, radii, spacing } from './theme';
+import { Toast } from './Toast';
 import { useBackButton } from './useBackButton';
 import { useScreenReaderFocus } from './useScreenReaderFocus';
 
@@ -34,10 +35,20 @@ export function useSheet() {
   );
 }
 
+export function useIsSheetOpen(): boolean {
+  return useAtomValue(sheetAtom) !== null;
+}
+
 function SheetTitle({ title }: { title: string }) {
   const titleRef = useScreenReaderFocus(true);
   return (
-    <Text ref={titleRef} role="heading" variant="heading" style={layoutStyles.fill}>
+    <Text
+      ref={titleRef}
+      role="heading"
+      variant="heading"
+      maxFontSizeMultiplier={maxTitleScale}
+      style={layoutStyles.fill}
+    >
       {title}
     </Text>
   );
@@ -53,6 +64,7 @@ function Sheet({ title, body, onClose }: SheetContent & { onClose: () => void })
   return (
     <Animated.View style={[styles.backdrop, { opacity: progress, paddingTop: insets.top }]}>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+      <Toast />
       <Animated.View
         role="dialog"
         aria-modal

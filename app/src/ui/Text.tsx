@@ -13,6 +13,8 @@ const variants = StyleSheet.create({
   tiny: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 });
 
+export const maxTextScale = 2;
+
 /** Large type grows less with the system's text size, as it does in the system's own apps. */
 const maxScales: Partial<Record<keyof typeof variants, number>> = {
   display: 1.2,
@@ -20,6 +22,9 @@ const maxScales: Partial<Record<keyof typeof variants, number>> = {
   heading: 1.7,
   tiny: 1.3,
 };
+
+/** For the title of a screen or a sheet, which takes its height from the content that scrolls. */
+export const maxTitleScale = 1.3;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -32,7 +37,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScales[variant] ?? 2}
+      maxFontSizeMultiplier={maxScales[variant] ?? maxTextScale}
       style={[variants[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { atom, useAtom, useSetAtom } from 'jotai';
+import { atom, useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
@@ -17,8 +17,8 @@ export function useShowToast(): (message: string) => void {
   return useSetAtom(showToastAtom);
 }
 
-export function ToastHost() {
-  const styles = useStyles();
+/** Announces and expires each toast once, whichever screens and sheets show it meanwhile. */
+export function ToastEffects() {
   const [toast, setToast] = useAtom(toastAtom);
   useAnnouncement(toast?.message);
 
@@ -28,10 +28,17 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast, setToast]);
 
+  return null;
+}
+
+/** Takes a row of its own in a screen or a sheet, so that it covers nothing. */
+export function Toast() {
+  const styles = useStyles();
+  const toast = useAtomValue(toastAtom);
   if (!toast) return null;
   return (
     <View style={styles.toast}>
-      <Text role="alert" variant="label" color="background" isCentered>
+      <Text role="alert" variant="label" color="background" isCentered maxFontSizeMultiplier={1.5}>
         {toast.message}
       </Text>
     </View>
@@ -40,12 +47,8 @@ export function ToastHost() {
 
 const useStyles = createStyles((colors) => ({
   toast: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    alignSelf: 'center',
-    maxWidth: '90%',
-    // Clears the tab bar or a screen's main button, and the home bar below it.
-    bottom: 120,
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,

@@ -2,13 +2,16 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { createStore } from 'jotai';
 import { invalidateResource } from '../../api/queries';
 import { showToastAtom } from '../../ui/Toast';
+import { truncateText } from '../../ui/truncateText';
 import { storeAsk, storeTally, storeVote } from '../asks/askCache';
 import type { OutboxListener } from './openOutbox';
 import type { OutboxItem } from './outboxItems';
 import { uploadProgressAtom } from './useOutbox';
 
+const maxQuoteLength = 40;
+
 function describeItem({ kind, question }: OutboxItem): string {
-  return `${kind === 'vote' ? 'Your vote on' : 'Your ask'} “${question}”`;
+  return `${kind === 'vote' ? 'Your vote on' : 'Your ask'} “${truncateText(question, maxQuoteLength)}”`;
 }
 
 /** Applies each outcome to the query cache, and tells the user on whatever screen they are. */

@@ -6,6 +6,7 @@ import { Animated, Image, StatusBar, StyleSheet, useWindowDimensions, View } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNavigation } from '../../navigation/navigation';
 import type { RouteParams } from '../../navigation/routes';
+import { ScreenToast } from '../../navigation/Screen';
 import { layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { overlayColors, radii, spacing } from '../../ui/theme';
@@ -85,14 +86,17 @@ export function PhotoViewerScreen({ uris, initialIndex }: RouteParams['photoView
           ))}
         </Animated.View>
       </View>
-      <Row style={[styles.topBar, { top: insets.top + spacing.xs }]}>
-        <OverlayButton icon={X} label="Close" onPress={goBack} />
-        <OverlayButton
-          icon={isZoomed ? ZoomOut : ZoomIn}
-          label={isZoomed ? 'Zoom out' : 'Zoom in'}
-          onPress={() => toggleZoom()}
-        />
-      </Row>
+      <View style={[styles.topBar, { top: insets.top + spacing.xs }]}>
+        <Row style={styles.topButtons}>
+          <OverlayButton icon={X} label="Close" onPress={goBack} />
+          <OverlayButton
+            icon={isZoomed ? ZoomOut : ZoomIn}
+            label={isZoomed ? 'Zoom out' : 'Zoom in'}
+            onPress={() => toggleZoom()}
+          />
+        </Row>
+        <ScreenToast />
+      </View>
       {photoCount > 1 && (
         <Row role="tablist" style={[styles.switcher, { bottom: insets.bottom + spacing.xl }]}>
           {badges.map((badge, index) => (
@@ -126,9 +130,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.sm,
     right: spacing.sm,
-    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  topButtons: { justifyContent: 'space-between', pointerEvents: 'box-none' },
   switcher: {
     position: 'absolute',
     alignSelf: 'center',
