@@ -19,6 +19,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Stands in for a phone's system font on a computer that has neither Apple's nor Roboto. */
       main * {
         font-family:

@@ -3,21 +3,29 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { maxTextScale, Text } from './Text';
 import { createStyles, radii, spacing, useColors } from './theme';
+import { useHasLargeText } from './useHasLargeText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   /** Leaves the label to screen readers, where the placeholder says the same. */
   hidesLabel?: boolean;
-  /** Shows a counter. Typing past it is allowed, so that pasted text is not cut off. */
+  /** Wraps the text and shows a counter. Typing past it is allowed, so that no paste is cut off. */
   characterLimit?: number;
   error?: string | null;
   /** A button inside the field's right edge. */
   action?: ReactNode;
   ref?: Ref<TextInput>;
 }
+
+/** One paragraph that grows with its text. The return key submits it and adds no line. */
+const wrappingProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  enterKeyHint: 'done',
+} as const;
 
 export function TextField({
   label,
@@ -32,7 +40,20 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
   const characterCount = countCharacters(props.value);
+  const hasLimit = characterLimit !== undefined;
+  const counter = hasLimit && (
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={1.3}
+      color={characterCount > characterLimit ? 'danger' : 'muted'}
+      style={[styles.counter, !action && styles.counterAtEdge]}
+    >
+      {characterCount}/{characterLimit}
+    </Text>
+  );
+
   return (
     <Column gap="xs">
       {!hidesLabel && (
@@ -48,6 +69,7 @@ export function TextField({
           selectionColor={Platform.OS === 'android' ? colors.softAccent : colors.accent}
           cursorColor={colors.accent}
           selectionHandleColor={colors.accent}
+          maxFontSizeMultiplier={maxTextScale}
           style={styles.input}
           onFocus={(event) => {
             setIsFocused(true);
@@ -57,21 +79,14 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(hasLimit && !props.multiline && wrappingProps)}
           {...props}
         />
-        {characterLimit !== undefined && (
-          <Text
-            variant="caption"
-            maxFontSizeMultiplier={1.3}
-            color={characterCount > characterLimit ? 'danger' : 'muted'}
-            style={!action && styles.counter}
-          >
-            {characterCount}/{characterLimit}
-          </Text>
-        )}
+        {!hasLargeText && counter}
         {action}
       </Row>
       <ErrorText message={error} />
+      {hasLargeText && counter}
     </Column>
   );
 }
@@ -90,7 +105,7 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    maxHeight: 140,
+    maxHeight: 160,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     fontSize: 16,
@@ -98,5 +113,6 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  counter: { paddingRight: 14 },
+  counter: { textAlign: 'right' },
+  counterAtEdge: { paddingRight: 14 },
 }));

@@ -1,15 +1,17 @@
 import { birthDateField, errors, limits, normalizeDigits } from '@pov/contract';
 import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServerConnection } from '../../api/ApiContext';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { useShowConfirmation } from '../../ui/dialogs';
 import { ErrorText } from '../../ui/ErrorText';
 import { getValidationMessage } from '../../ui/getValidationMessage';
-import { Column, Row } from '../../ui/layout';
+import { Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { computeAge } from './computeAge';
 import { useSignOut } from './useSignOut';
 
@@ -39,6 +41,7 @@ export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) =>
   const showConfirmation = useShowConfirmation();
   const confirmSignOut = useSignOut();
   const { getServerTime } = useServerConnection();
+  const hasLargeText = useHasLargeText();
   const [parts, setParts] = useAtom(datePartsAtom);
   const [error, setError] = useState<string | null>(null);
 
@@ -72,9 +75,12 @@ export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) =>
       <ScrollBody>
         <Text variant="title">When were you born?</Text>
         <Text color="muted">Nobody else sees your birth date.</Text>
-        <Row gap="sm">
+        <Row wraps={hasLargeText} gap="sm">
           {dateFields.map(({ name, ...field }) => (
-            <Column key={name} fills>
+            <Column
+              key={name}
+              style={hasLargeText && name === 'year' ? styles.fullWidth : layoutStyles.fill}
+            >
               <TextField
                 {...field}
                 value={parts[name]}
@@ -90,3 +96,5 @@ export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) =>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

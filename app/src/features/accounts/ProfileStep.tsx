@@ -7,6 +7,7 @@ import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { getValidationMessage } from '../../ui/getValidationMessage';
+import { InvalidFieldsHint } from '../../ui/InvalidFieldsHint';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useBackButton } from '../../ui/useBackButton';
@@ -63,6 +64,14 @@ export function ProfileStep({ birthDate, onBack }: { birthDate: string; onBack: 
   const footer = (
     <>
       <ErrorText message={isUsernameTaken ? null : signUp.error?.message} />
+      <InvalidFieldsHint
+        fieldErrors={{
+          name: getFieldError('displayName'),
+          username: getUsernameError(),
+          city: getFieldError('cityId'),
+          terms: getFieldError('acceptsTerms'),
+        }}
+      />
       <Button label="Create account" isBusy={signUp.isPending} onPress={submitForm} />
     </>
   );

@@ -1,11 +1,10 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import { useServerConnection } from '../../api/ApiContext';
-import { useDevice } from '../../device/DeviceContext';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { useOpenPublicPage } from '../privacy/useOpenPublicPage';
 
 interface TermsCheckboxProps {
   isAccepted: boolean;
@@ -14,8 +13,7 @@ interface TermsCheckboxProps {
 }
 
 export function TermsCheckbox({ isAccepted, error, onChange }: TermsCheckboxProps) {
-  const { links } = useDevice();
-  const { serverUrl } = useServerConnection();
+  const openPublicPage = useOpenPublicPage();
   return (
     <Column>
       <ListRow
@@ -34,14 +32,14 @@ export function TermsCheckbox({ isAccepted, error, onChange }: TermsCheckboxProp
           variant="plain"
           role="link"
           label="Read the terms"
-          onPress={() => links.openInBrowser(`${serverUrl}/terms`)}
+          onPress={() => openPublicPage('terms')}
         />
         <Button
           isCompact
           variant="plain"
           role="link"
           label="Privacy policy"
-          onPress={() => links.openInBrowser(`${serverUrl}/privacy`)}
+          onPress={() => openPublicPage('privacy')}
         />
       </Row>
     </Column>

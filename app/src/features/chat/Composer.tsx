@@ -58,7 +58,6 @@ export function Composer({ circleId, onSend }: { circleId: string; onSend: () =>
           <TextField
             ref={inputRef}
             multiline
-            numberOfLines={body === '' ? 1 : undefined}
             hidesLabel
             label="Message"
             placeholder="Message"

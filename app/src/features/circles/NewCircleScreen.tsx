@@ -14,6 +14,7 @@ import { Screen } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Icon } from '../../ui/Icon';
+import { InvalidFieldsHint } from '../../ui/InvalidFieldsHint';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
@@ -96,7 +97,12 @@ export function NewCircleScreen() {
     <Screen
       kind="modal"
       title="New circle"
-      footer={<Button label="Create circle" isBusy={creation.isPending} onPress={createCircle} />}
+      footer={
+        <>
+          {isSubmitted && <InvalidFieldsHint fieldErrors={{ name: nameError }} />}
+          <Button label="Create circle" isBusy={creation.isPending} onPress={createCircle} />
+        </>
+      }
     >
       <FriendPicker
         header={

@@ -1,14 +1,18 @@
 import { usernameField } from '@pov/contract';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/describeError';
 import { Button } from '../../ui/Button';
 import { getValidationMessage } from '../../ui/getValidationMessage';
+import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useAddFriend } from './friendMutations';
 
 export function AddByUsername() {
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState('');
   const [validationMessage, setValidationMessage] = useState<string | null>(null);
   const { addFriend, addition } = useAddFriend({ showsOwnError: true, onAdded: () => setText('') });
@@ -38,13 +42,23 @@ export function AddByUsername() {
       autoCorrect={false}
       returnKeyType="send"
       action={
-        <Button
-          isCompact
-          label="Add"
-          isBusy={addition.isPending}
-          onPress={submitUsername}
-          style={styles.button}
-        />
+        hasLargeText ? (
+          <IconButton
+            icon={UserRoundPlus}
+            color="accent"
+            label="Add"
+            disabled={addition.isPending}
+            onPress={submitUsername}
+          />
+        ) : (
+          <Button
+            isCompact
+            label="Add"
+            isBusy={addition.isPending}
+            onPress={submitUsername}
+            style={styles.button}
+          />
+        )
       }
     />
   );

@@ -7,6 +7,7 @@ import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { useShowConfirmation } from '../../ui/dialogs';
+import { InvalidFieldsHint } from '../../ui/InvalidFieldsHint';
 import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
@@ -33,11 +34,7 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
   function sendAnswer({ id }: ProRequest): void {
     const { verdict, note } = draft;
     updateDraft({ isSubmitted: true });
-    if (verdict === null || getNoteError(note) !== null) {
-      // On a small phone, the fields and their errors may be scrolled out of view.
-      showToast('Check your verdict and note.');
-      return;
-    }
+    if (verdict === null || getNoteError(note) !== null) return;
     answering.mutate({ requestId: id, verdict, note }, { onSuccess: goBack });
   }
 
@@ -63,19 +60,26 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
   }
 
   const footer = (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label="Decline"
-        isBusy={declining.isPending}
-        onPress={() => confirmDecline(request)}
-      />
-      <Button
-        label="Send verdict"
-        isBusy={answering.isPending}
-        onPress={() => sendAnswer(request)}
-      />
-    </ButtonRow>
+    <>
+      {draft.isSubmitted && (
+        <InvalidFieldsHint
+          fieldErrors={{ verdict: draft.verdict === null, note: getNoteError(draft.note) }}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Decline"
+          isBusy={declining.isPending}
+          onPress={() => confirmDecline(request)}
+        />
+        <Button
+          label="Send verdict"
+          isBusy={answering.isPending}
+          onPress={() => sendAnswer(request)}
+        />
+      </ButtonRow>
+    </>
   );
 
   return (

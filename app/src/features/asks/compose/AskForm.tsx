@@ -1,4 +1,5 @@
 import { limits, questionField } from '@pov/contract';
+import { capitalize } from 'es-toolkit';
 import { useAtomValue, useStore } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -8,6 +9,7 @@ import { useShowConfirmation } from '../../../ui/dialogs';
 import { ErrorText } from '../../../ui/ErrorText';
 import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { IconButton } from '../../../ui/IconButton';
+import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
@@ -75,6 +77,8 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
     <Screen
       kind="modal"
       title="New ask"
+      // On a small phone, the audience field is scrolled out of view.
+      subtitle={capitalize(audience)}
       actions={
         hasContent(draft) && (
           <IconButton icon={Trash} color="muted" label="Discard draft" onPress={confirmDiscard} />
@@ -82,7 +86,16 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
       }
       footer={
         <>
-          <ErrorText message={posting.error?.message ?? (isSubmitted ? circleError : null)} />
+          <ErrorText message={posting.error?.message} />
+          {isSubmitted && (
+            <InvalidFieldsHint
+              fieldErrors={{
+                photo: photos.length === 0,
+                question: questionError,
+                circle: circleError,
+              }}
+            />
+          )}
           <Button label="Post ask" isBusy={posting.isPending} onPress={postAsk} />
         </>
       }
@@ -108,6 +121,7 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
         <DurationField value={duration} onChange={(value) => updateDraft({ duration: value })} />
         <Column>
           <AudienceField value={{ audience, circleId }} onChange={updateDraft} />
+          <ErrorText message={isSubmitted ? circleError : null} />
           <Text variant="caption" color="muted">
             What you blur never leaves your phone.
           </Text>

@@ -15,6 +15,7 @@ import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
 import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { Icon } from '../../../ui/Icon';
+import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { createStyles, radii, spacing } from '../../../ui/theme';
@@ -71,6 +72,7 @@ export function NewCartItemScreen({ circleId }: { circleId: string }) {
       footer={
         <>
           <ErrorText message={adding.error && describeError(adding.error)} />
+          {isSubmitted && <InvalidFieldsHint fieldErrors={{ photo: !photo, note: noteError }} />}
           <Button label="Add to cart" isBusy={adding.isPending} onPress={addItem} />
         </>
       }

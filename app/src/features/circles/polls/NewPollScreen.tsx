@@ -20,6 +20,7 @@ import { ChipGroup } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
 import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { IconButton } from '../../../ui/IconButton';
+import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { TextField } from '../../../ui/TextField';
 
 interface PollDraft {
@@ -84,7 +85,14 @@ export function NewPollScreen({ circleId }: { circleId: string }) {
     <Screen
       kind="modal"
       title="New poll"
-      footer={<Button label="Start poll" isBusy={creation.isPending} onPress={startPoll} />}
+      footer={
+        <>
+          {isSubmitted && (
+            <InvalidFieldsHint fieldErrors={{ question: questionError, options: listError }} />
+          )}
+          <Button label="Start poll" isBusy={creation.isPending} onPress={startPoll} />
+        </>
+      }
     >
       <ScrollBody>
         <TextField
