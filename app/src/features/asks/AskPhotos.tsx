@@ -1,33 +1,42 @@
 import type { Ask } from '@pov/contract';
-import { clamp } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layoutStyles, Row } from '../../ui/layout';
+import { Column, layoutStyles } from '../../ui/layout';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { getPhotoBadge } from '../photos/getPhotoBadge';
 import { ServerPhoto, useOpenPhotos } from '../photos/ServerPhoto';
+import { computePhotoLayout } from './computePhotoLayout';
 
 const sides = ['a', 'b'] as const;
-/** What a feed's bars, a card's header and its vote buttons need, so that they fit with the photo. */
-const reservedHeight = 350;
-const minHeight = 200;
+/** What a feed's bars, a card's header and its split need, so that they fit with the photo. */
+const reservedHeight = 385;
+const minAvailableHeight = 200;
 
-/** `height` defaults to what fills a card's width. */
-export function AskPhotos({ ask, height }: { ask: Ask; height?: number }) {
+interface AskPhotosProps {
+  ask: Ask;
+  /** The width of the parent. Defaults to that of a card's content. */
+  width?: number;
+  /** Defaults to what lets a feed's card fit on the screen. */
+  maxHeight?: number;
+}
+
+export function AskPhotos({ ask, width, maxHeight }: AskPhotosProps) {
   const openPhotos = useOpenPhotos();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const photoUrls = ask.photoBUrl ? [ask.photoAUrl, ask.photoBUrl] : [ask.photoAUrl];
-  const photoWidth = (window.width - 4 * spacing.md + spacing.sm) / photoUrls.length - spacing.sm;
-  const fittedHeight = clamp(
-    photoWidth / ask.photoAspectRatio,
-    minHeight,
-    Math.max(minHeight, window.height - insets.top - insets.bottom - reservedHeight),
-  );
+  const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
+  const { isStacked, photoHeight } = computePhotoLayout({
+    photoCount: photoUrls.length,
+    aspectRatio: ask.photoAspectRatio,
+    width: width ?? window.width - 4 * spacing.md,
+    maxHeight: maxHeight ?? Math.max(minAvailableHeight, availableHeight),
+    gap: spacing.sm,
+  });
 
   return (
-    <Row gap="sm">
+    <Column gap="sm" style={!isStacked && layoutStyles.row}>
       {photoUrls.map((photoUrl, index) => {
         const badge = getPhotoBadge(index, photoUrls.length);
         return (
@@ -35,17 +44,17 @@ export function AskPhotos({ ask, height }: { ask: Ask; height?: number }) {
             key={index}
             label={badge ? `Open photo ${badge}` : 'Open photo'}
             onPress={() => openPhotos(photoUrls, index)}
-            style={layoutStyles.fill}
+            style={!isStacked && layoutStyles.fill}
           >
             <ServerPhoto
               photoUrl={photoUrl}
               badge={badge}
               isHighlighted={(ask.decision ?? ask.myVote?.choice) === sides[index]}
-              style={{ height: height ?? fittedHeight }}
+              style={{ height: photoHeight }}
             />
           </Touchable>
         );
       })}
-    </Row>
+    </Column>
   );
 }

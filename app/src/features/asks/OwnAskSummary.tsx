@@ -2,10 +2,11 @@ import { decisionLabels, formatCount, type Ask, type Choice } from '@pov/contrac
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldX from 'lucide-react-native/icons/shield-x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { computeSplit } from '../votes/computeSplit';
 import { SplitBars } from '../votes/SplitBars';
@@ -19,6 +20,9 @@ const leadLabels: Record<Choice, string> = {
 };
 
 const maxShortQuestionLength = 50;
+const thumbnailWidth = 135;
+/** Of the window, so that the tally shows below the photos without scrolling. */
+const maxPhotoHeightFraction = 0.3;
 
 function Headline({ ask }: { ask: Ask }) {
   const [first, second] = computeSplit(ask);
@@ -73,6 +77,7 @@ function StateNotice({ ask }: { ask: Ask }) {
 
 export function OwnAskSummary({ ask }: { ask: Ask }) {
   const hasLargeText = useHasLargeText();
+  const { width, height } = useWindowDimensions();
   const fitsBesidePhoto =
     ask.kind === 'single' && ask.question.length <= maxShortQuestionLength && !hasLargeText;
   const question = (
@@ -85,7 +90,7 @@ export function OwnAskSummary({ ask }: { ask: Ask }) {
       {fitsBesidePhoto ? (
         <Row gap="md">
           <View style={styles.thumbnail}>
-            <AskPhotos ask={ask} height={180} />
+            <AskPhotos ask={ask} width={thumbnailWidth} maxHeight={180} />
           </View>
           <Column fills gap="xs">
             {question}
@@ -95,7 +100,11 @@ export function OwnAskSummary({ ask }: { ask: Ask }) {
       ) : (
         <>
           {question}
-          <AskPhotos ask={ask} height={220} />
+          <AskPhotos
+            ask={ask}
+            width={width - 2 * spacing.md}
+            maxHeight={height * maxPhotoHeightFraction}
+          />
           <Headline ask={ask} />
         </>
       )}
@@ -105,4 +114,4 @@ export function OwnAskSummary({ ask }: { ask: Ask }) {
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { width: 135 } });
+const styles = StyleSheet.create({ thumbnail: { width: thumbnailWidth } });

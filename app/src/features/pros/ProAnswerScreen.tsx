@@ -52,9 +52,11 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
   if (!request) {
     return (
       <Screen title="Your verdict">
-        <QueryView query={requestQuery}>
-          {() => <EmptyState icon={Inbox} title={errors.pro_request_closed.message} />}
-        </QueryView>
+        <ScrollBody>
+          <QueryView query={requestQuery}>
+            {() => <EmptyState icon={Inbox} title={errors.pro_request_closed.message} />}
+          </QueryView>
+        </ScrollBody>
       </Screen>
     );
   }
@@ -88,17 +90,19 @@ export function ProAnswerScreen({ askId }: RouteParams['proAnswer']) {
       actions={askQuery.data && <AskMenuButton ask={askQuery.data} />}
       footer={footer}
     >
-      <QueryView query={askQuery}>
-        {(ask) => (
-          <ScrollBody>
-            <ProRequestCard request={request}>
-              <Text variant="heading">{ask.question}</Text>
-              <AskPhotos ask={ask} height={ask.kind === 'single' ? 240 : undefined} />
-            </ProRequestCard>
-            <AnswerFields ask={ask} />
-          </ScrollBody>
-        )}
-      </QueryView>
+      <ScrollBody>
+        <QueryView query={askQuery}>
+          {(ask) => (
+            <>
+              <ProRequestCard request={request}>
+                <Text variant="heading">{ask.question}</Text>
+                <AskPhotos ask={ask} maxHeight={240} />
+              </ProRequestCard>
+              <AnswerFields ask={ask} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }
