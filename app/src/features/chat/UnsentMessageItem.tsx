@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
-import { useShowMenu } from '../../ui/dialogs';
+import { useShowConfirmation, useShowMenu } from '../../ui/dialogs';
 import { ErrorText } from '../../ui/ErrorText';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -17,9 +17,20 @@ import {
 
 export function UnsentMessageItem({ message }: { message: UnsentMessage }) {
   const showMenu = useShowMenu();
+  const showConfirmation = useShowConfirmation();
   const discardMessage = useSetAtom(discardMessageAtom);
   const retryMessages = useSetAtom(retryMessagesAtom);
   const failure = useAtomValue(sendFailuresAtom)[message.circleId];
+
+  function confirmDiscard(): void {
+    showConfirmation({
+      title: 'Discard this message?',
+      message: 'What you wrote is deleted from this phone.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+      onConfirm: () => discardMessage(message.id),
+    });
+  }
 
   function openMenu(): void {
     // A request in flight cannot be taken back.
@@ -30,7 +41,7 @@ export function UnsentMessageItem({ message }: { message: UnsentMessage }) {
         label: 'Discard',
         icon: Trash,
         isDestructive: true,
-        onPress: () => discardMessage(message.id),
+        onPress: confirmDiscard,
       },
     ]);
   }
