@@ -71,7 +71,8 @@ export function Screen({
           ref={titleRef}
           role="heading"
           variant={hasLargeTitle ? 'title' : 'strong'}
-          numberOfLines={2}
+          numberOfLines={hasLargeTitle ? 1 : 2}
+          adjustsFontSizeToFit={hasLargeTitle}
           maxFontSizeMultiplier={maxTitleScale}
           style={layoutStyles.fill}
         >

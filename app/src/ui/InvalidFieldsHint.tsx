@@ -9,5 +9,5 @@ interface InvalidFieldsHintProps {
 export function InvalidFieldsHint({ fieldErrors }: InvalidFieldsHintProps) {
   const fieldNames = Object.keys(fieldErrors).filter((name) => fieldErrors[name]);
   if (fieldNames.length === 0) return null;
-  return <ErrorText message={`Check above: ${fieldNames.join(', ')}.`} />;
+  return <ErrorText message={`Please check: ${fieldNames.join(', ')}.`} />;
 }

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Icon, type IconSource } from './Icon';
-import { Column, Row } from './layout';
+import { Column, layoutStyles, Row } from './layout';
 import { Text } from './Text';
 import { overlayColors, spacing, useColors, type ColorName } from './theme';
 import { TouchableRow, type TouchableProps } from './Touchable';
@@ -55,8 +55,17 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ value, disabled, onChange, ...content }: SwitchRowProps) {
   const colors = useColors();
   return (
-    <Row style={styles.row}>
-      <RowContent {...content} />
+    <Row gap="sm" style={styles.switchRow}>
+      {/* The switch alone is too small a target. Screen readers get only the switch as a control. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={[styles.row, layoutStyles.fill]}
+      >
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         // Unlike `View`, `Switch` does not translate `aria-label` for the phone.
         accessibilityLabel={content.label}
@@ -79,4 +88,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  switchRow: { paddingRight: spacing.xs },
 });

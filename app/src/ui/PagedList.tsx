@@ -9,7 +9,7 @@ import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
-  empty: ReactElement;
+  empty: ReactElement | null;
   header?: ReactElement;
   /** Follows the last page. */
   footer?: ReactElement;

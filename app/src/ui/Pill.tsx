@@ -3,7 +3,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { createStyles, radii, type ColorName } from './theme';
 
-interface PillProps {
+export interface PillProps {
   text: string;
   icon?: IconSource;
   color?: ColorName;

@@ -24,18 +24,19 @@ export function ProMark() {
 interface PersonSummaryProps {
   person: Pick<Profile, 'id' | 'displayName'> & { isPro?: boolean };
   /** The second line. */
-  detail: string;
+  detail: ReactNode;
 }
 
 /** A person's avatar and name. It fills the row that holds it. */
 export function PersonSummary({ person, detail }: PersonSummaryProps) {
-  const lineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
   return (
     <Row fills style={styles.summary}>
-      <Avatar id={person.id} name={person.displayName} />
+      {!hasLargeText && <Avatar id={person.id} name={person.displayName} />}
       <Column fills>
         <Row gap="xs">
-          <Text variant="strong" numberOfLines={1} style={layoutStyles.shrink}>
+          <Text variant="strong" numberOfLines={lineCount} style={layoutStyles.shrink}>
             {person.displayName}
           </Text>
           {person.isPro && <ProMark />}
@@ -51,7 +52,7 @@ export function PersonSummary({ person, detail }: PersonSummaryProps) {
 interface PersonRowProps {
   person: Profile;
   /** The second line. Defaults to the username and city. */
-  detail?: string;
+  detail?: ReactNode;
   /** Controls at the right. They move below the name when they would crowd it out. */
   children?: ReactNode;
 }

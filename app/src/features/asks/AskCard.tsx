@@ -8,12 +8,14 @@ import { Icon } from '../../ui/Icon';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { TouchableRow } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { PersonRow } from '../accounts/PersonRow';
 import { OverlayLabel } from '../photos/OverlayLabel';
 import { VotePanel } from '../votes/VotePanel';
 import { AskMenuButton } from './AskMenuButton';
 import { AskPhotos } from './AskPhotos';
-import { AskStatus } from './AskStatus';
+import { AskStatus, AskStatusText } from './AskStatus';
 
 function BoostLabel({ boostedUntil }: { boostedUntil: string }) {
   const nowMs = useServerTime(10_000);
@@ -38,6 +40,25 @@ function OfflineLabel() {
   );
 }
 
+/** On a narrow screen the time left moves below the name, which a pill would crowd out. */
+function CardHeader({ ask }: { ask: Ask }) {
+  const isNarrow = useIsNarrow();
+  const origin = [ask.city, ask.circleName].filter(Boolean).join(' · ');
+  const detail = isNarrow ? (
+    <>
+      <AskStatusText ask={ask} /> · {origin}
+    </>
+  ) : (
+    origin
+  );
+  return (
+    <PersonRow person={ask.owner} detail={detail}>
+      {!isNarrow && <AskStatus ask={ask} />}
+      <AskMenuButton ask={ask} />
+    </PersonRow>
+  );
+}
+
 interface AskCardProps {
   ask: Ask;
   onOpen?: () => void;
@@ -47,16 +68,19 @@ interface AskCardProps {
 export function AskCard({ ask, onOpen }: AskCardProps) {
   return (
     <Card gap="sm" role="article" aria-label={ask.question}>
-      <PersonRow person={ask.owner} detail={[ask.city, ask.circleName].filter(Boolean).join(' · ')}>
-        <AskStatus ask={ask} />
-        <AskMenuButton ask={ask} />
-      </PersonRow>
+      <CardHeader ask={ask} />
       {ask.state === 'live' && ask.boostedUntil !== null && (
         <BoostLabel boostedUntil={ask.boostedUntil} />
       )}
-      <Text role={onOpen ? 'link' : 'heading'} variant="heading" onPress={onOpen}>
-        {ask.question}
-      </Text>
+      {onOpen ? (
+        <TouchableRow role="link" onPress={onOpen} style={styles.questionLink}>
+          <Text variant="heading">{ask.question}</Text>
+        </TouchableRow>
+      ) : (
+        <Text role="heading" variant="heading">
+          {ask.question}
+        </Text>
+      )}
       <View>
         <AskPhotos ask={ask} />
         <OfflineLabel />
@@ -68,5 +92,7 @@ export function AskCard({ ask, onOpen }: AskCardProps) {
 }
 
 const styles = StyleSheet.create({
+  // The touch target extends into the card's gaps.
+  questionLink: { marginVertical: -spacing.sm, paddingVertical: spacing.sm },
   offlineLabel: { position: 'absolute', top: spacing.sm, right: spacing.sm, pointerEvents: 'none' },
 });

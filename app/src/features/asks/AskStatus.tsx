@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Radio from 'lucide-react-native/icons/radio';
 import { useServerTime } from '../../api/useServerTime';
 import { formatCountdown, formatDuration } from '../../ui/durations';
-import { Pill } from '../../ui/Pill';
+import { Pill, type PillProps } from '../../ui/Pill';
 
 const stateLabels = {
   pending: 'Being checked',
@@ -12,27 +12,30 @@ const stateLabels = {
   removed: 'Removed',
 };
 
-/** The state or the time left. It keeps the clock to itself, so a tick re-renders nothing else. */
-export function AskStatus({ ask, showsSeconds }: { ask: Ask; showsSeconds?: boolean }) {
-  const nowMs = useServerTime(showsSeconds ? 1000 : 10_000);
-  if (ask.state !== 'live') return <Pill text={stateLabels[ask.state]} color="muted" />;
+const coarseTickMs = 10_000;
+
+function describeStatus(ask: Ask, nowMs: number, showsSeconds = false): PillProps {
+  if (ask.state !== 'live') return { text: stateLabels[ask.state], color: 'muted' };
 
   const remainingMs = ask.endsAt === null ? null : Date.parse(ask.endsAt) - nowMs;
-  if (remainingMs !== null && remainingMs <= 0)
-    return <Pill text={stateLabels.closed} color="muted" />;
+  if (remainingMs !== null && remainingMs <= 0) return { text: stateLabels.closed, color: 'muted' };
   if (showsSeconds) {
-    return (
-      <Pill
-        icon={Radio}
-        color="accent"
-        text={`Live · ${remainingMs === null ? 'no end' : formatCountdown(remainingMs)}`}
-      />
-    );
+    const countdown = remainingMs === null ? 'no end' : formatCountdown(remainingMs);
+    return { icon: Radio, color: 'accent', text: `Live · ${countdown}` };
   }
-  return (
-    <Pill
-      icon={Clock}
-      text={remainingMs === null ? 'Open' : `${formatDuration(remainingMs)} left`}
-    />
-  );
+  return {
+    icon: Clock,
+    text: remainingMs === null ? 'Open' : `${formatDuration(remainingMs)} left`,
+  };
+}
+
+/** The state or the time left. It keeps the clock to itself, so a tick re-renders nothing else. */
+export function AskStatus({ ask, showsSeconds }: { ask: Ask; showsSeconds?: boolean }) {
+  const nowMs = useServerTime(showsSeconds ? 1000 : coarseTickMs);
+  return <Pill {...describeStatus(ask, nowMs, showsSeconds)} />;
+}
+
+/** The text of `AskStatus`, for use inside a `Text`. */
+export function AskStatusText({ ask }: { ask: Ask }) {
+  return describeStatus(ask, useServerTime(coarseTickMs)).text;
 }

@@ -19,6 +19,7 @@ export function OwnAskDetail({ ask }: { ask: Ask }) {
   const { goBack } = useNavigation();
   const reasonsQuery = useApiPages('listReasons', { askId: ask.id });
   useFirstPushPermissionRequest();
+  const wasLive = ask.liveAt !== null;
   const canDecide = ask.state === 'live' || ask.state === 'closed';
 
   return (
@@ -42,12 +43,14 @@ export function OwnAskDetail({ ask }: { ask: Ask }) {
             {ask.state === 'live' && ask.audience === 'friends' && (
               <OpenToEveryoneButton ask={ask} />
             )}
-            <Text role="heading" variant="strong">
-              Reasons
-            </Text>
+            {wasLive && (
+              <Text role="heading" variant="strong">
+                Reasons
+              </Text>
+            )}
           </Column>
         }
-        empty={<Text color="muted">No reasons yet. Only you will see them.</Text>}
+        empty={wasLive ? <Text color="muted">No reasons yet. Only you will see them.</Text> : null}
         renderItem={({ item }) => <ReasonRow reason={item} />}
       />
     </Screen>

@@ -4,7 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
-import { Card, Column, Row } from '../../ui/layout';
+import { Card, Column } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { EntryStatus } from './EntryStatus';
@@ -16,22 +16,15 @@ function QueuedVoteCard({ vote, entry }: { vote: QueuedVote; entry: OutboxEntry 
   const outbox = useOutbox();
   const dismissal = useMutation({ mutationFn: () => outbox.removeItem(vote) });
   return (
-    <Card role="article" aria-label={vote.question}>
-      <Row gap="sm">
-        <Column fills gap="xs">
-          <Text variant="strong">{vote.question}</Text>
-          <Text variant="caption">Your vote: {voteLabels[vote.choice]}</Text>
-          <EntryStatus entry={entry} />
-        </Column>
-        {entry.failure && (
-          <Button
-            isCompact
-            variant="secondary"
-            label="Dismiss"
-            onPress={() => dismissal.mutate()}
-          />
-        )}
-      </Row>
+    <Card gap="sm" role="article" aria-label={vote.question}>
+      <Column gap="xs">
+        <Text variant="strong">{vote.question}</Text>
+        <Text variant="caption">Your vote: {voteLabels[vote.choice]}</Text>
+        <EntryStatus entry={entry} />
+      </Column>
+      {entry.failure && (
+        <Button isCompact variant="secondary" label="Dismiss" onPress={() => dismissal.mutate()} />
+      )}
     </Card>
   );
 }

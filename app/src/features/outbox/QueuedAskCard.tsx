@@ -33,10 +33,10 @@ export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCard
 
   return (
     <Card gap="md" role="article" aria-label={ask.question}>
+      <EntryStatus entry={entry} />
+      {!entry.failure && <UploadProgress askId={ask.id} />}
       <Text variant="heading">{ask.question}</Text>
       <QueuedPhotos ask={ask} height={photoHeight} />
-      {!entry.failure && <UploadProgress askId={ask.id} />}
-      <EntryStatus entry={entry} />
       {entry.failure && (
         <Button
           isCompact
