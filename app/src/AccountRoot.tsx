@@ -7,7 +7,7 @@ import { useCircleSync } from './features/circles/useCircleSync';
 import { SuspendedScreen } from './features/privacy/SuspendedScreen';
 import { MainTabs } from './MainTabs';
 import { useOpenPendingLink } from './navigation/PendingLink';
-import { Screen } from './navigation/Screen';
+import { Screen, ScrollBody } from './navigation/Screen';
 import { ScreenStack } from './navigation/ScreenStack';
 import { screens } from './screens';
 import { SheetHost } from './ui/Sheet';
@@ -35,7 +35,9 @@ function AccountScreens() {
   if (needsSignUp) return <SignUpFlow />;
   return (
     <Screen kind="root" title={appName}>
-      <QueryPlaceholder query={userQuery} />
+      <ScrollBody>
+        <QueryPlaceholder query={userQuery} />
+      </ScrollBody>
     </Screen>
   );
 }

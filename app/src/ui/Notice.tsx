@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react';
 import { Icon, type IconSource } from './Icon';
-import { Column, Row } from './layout';
+import { Column, layoutStyles } from './layout';
 import { Text } from './Text';
 import { createStyles, radii, spacing, type ColorName } from './theme';
+import { useHasLargeText } from './useHasLargeText';
 
 interface NoticeProps {
   icon: IconSource;
   title: string;
   detail?: string | null;
   color?: ColorName;
-  /** A control at the right. */
+  /** A control at the right, or below under large text. */
   children?: ReactNode;
 }
 
 /** A standing message about the state of what the screen shows. */
 export function Notice({ icon, title, detail, color = 'accent', children }: NoticeProps) {
   const styles = useStyles();
+  const isStacked = useHasLargeText();
   return (
-    <Row gap="md" style={styles.notice}>
-      <Icon source={icon} size={22} color={color} />
-      <Column fills>
+    <Column gap={isStacked ? 'xs' : 'md'} style={[styles.notice, !isStacked && layoutStyles.row]}>
+      {!isStacked && <Icon source={icon} size={22} color={color} />}
+      <Column fills={!isStacked}>
         <Text variant="strong">{title}</Text>
         {Boolean(detail) && (
           <Text variant="caption" color="muted">
@@ -28,7 +30,7 @@ export function Notice({ icon, title, detail, color = 'accent', children }: Noti
         )}
       </Column>
       {children}
-    </Row>
+    </Column>
   );
 }
 

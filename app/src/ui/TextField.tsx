@@ -4,7 +4,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Column, Row } from './layout';
 import { maxTextScale, Text } from './Text';
-import { createStyles, radii, spacing, useColors } from './theme';
+import { createStyles, radii, useColors } from './theme';
 import { useHasLargeText } from './useHasLargeText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -107,7 +107,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: 48,
     maxHeight: 160,
     paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    paddingVertical: 14,
     fontSize: 16,
     color: colors.text,
     outlineWidth: 0,

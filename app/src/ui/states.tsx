@@ -3,12 +3,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { createApiError, hasErrorCode } from '@pov/contract';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 import { createStyles, radii, spacing, useColors } from './theme';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface EmptyStateProps {
   icon: IconSource;
@@ -19,11 +20,14 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, detail, action }: EmptyStateProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Column gap="md" style={styles.state}>
-      <View style={styles.iconCircle}>
-        <Icon source={icon} size={28} />
-      </View>
+    <Column gap="md" style={[styles.state, hasLargeText && styles.compactState]}>
+      {!hasLargeText && (
+        <View style={styles.iconCircle}>
+          <Icon source={icon} size={28} />
+        </View>
+      )}
       <Text variant="heading" isCentered>
         {title}
       </Text>
@@ -73,14 +77,19 @@ export function QueryPlaceholder({ query }: { query: QueryStatus }) {
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
+  /** For `children` that are a list, which cannot be inside a scroll view. */
+  scrollsPlaceholder?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Cached data outlasts a failed refresh, unless the server says that it is gone. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-  if (query.data === undefined || hasErrorCode(query.error, 'not_found'))
-    return <QueryPlaceholder query={query} />;
-  return children(query.data);
+export function QueryView<Data>({ query, scrollsPlaceholder, children }: QueryViewProps<Data>) {
+  const styles = useStyles();
+  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found'))
+    return children(query.data);
+  const placeholder = <QueryPlaceholder query={query} />;
+  if (!scrollsPlaceholder) return placeholder;
+  return <ScrollView contentContainerStyle={styles.scrollContent}>{placeholder}</ScrollView>;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -91,6 +100,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: 40,
   },
+  compactState: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
+  scrollContent: { flexGrow: 1 },
   iconCircle: { padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.softAccent },
   action: { paddingHorizontal: spacing.xl },
 }));

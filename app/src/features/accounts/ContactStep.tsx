@@ -6,6 +6,8 @@ import { Button } from '../../ui/Button';
 import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { useRequestCode } from './useRequestCode';
 import { WelcomeArt } from './WelcomeArt';
 
@@ -18,6 +20,10 @@ interface ContactStepProps {
 export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactStepProps) {
   const { notice } = useSession();
   const { requestCode, isRequesting, requestError } = useRequestCode(contact, onCodeSent);
+  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
+  const hasMessage = Boolean(requestError ?? notice);
+  const hasRoomForArt = !hasLargeText && !(isNarrow && hasMessage);
 
   const form = (
     <>
@@ -48,7 +54,7 @@ export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactSte
           </Card>
         )}
         <Column gap="md" style={styles.introduction}>
-          <WelcomeArt />
+          {hasRoomForArt && <WelcomeArt />}
           <Text variant="title" isCentered>
             Ask before you buy
           </Text>

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber, type User } from '@pov/contract';
+import { formatCount } from '@pov/contract';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
@@ -13,33 +13,17 @@ import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/IconButton';
 import { Card, Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { ProProgress } from '../pros/ProProgress';
-import { computeAccuracyPercent } from '../pros/describeProProgress';
 import { useCurrentUser } from './currentUser';
 import { ProMark } from './PersonRow';
+import { ProfileStatistics } from './ProfileStatistics';
 import { RouteRow } from './RouteRow';
-
-function formatAccuracy(user: User): string {
-  const percent = computeAccuracyPercent(user);
-  return percent === null ? '–' : `${percent}%`;
-}
-
-function Statistic({ label, value }: { label: string; value: string }) {
-  return (
-    <Card fills accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="title" isCentered numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
-      <Text variant="caption" color="muted" isCentered maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Card>
-  );
-}
 
 export function ProfileScreen() {
   const user = useCurrentUser();
   const { openScreen } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   // A vote's response carries only the balance, so each visit refetches the other figures.
   useApiQuery('getMe', undefined, { enabled: isFocused });
@@ -58,9 +42,9 @@ export function ProfileScreen() {
     >
       <ScrollBody>
         <Row gap="md">
-          <Avatar id={user.id} name={user.displayName} size={64} />
+          {!hasLargeText && <Avatar id={user.id} name={user.displayName} size={64} />}
           <Column fills>
-            <Row gap="xs">
+            <Row wraps gap="xs">
               <Text variant="heading" style={layoutStyles.shrink}>
                 {user.displayName}
               </Text>
@@ -71,11 +55,7 @@ export function ProfileScreen() {
             </Text>
           </Column>
         </Row>
-        <Row gap="sm">
-          <Statistic label="Points" value={formatNumber(user.points)} />
-          <Statistic label="Votes" value={formatNumber(user.votesCast)} />
-          <Statistic label="Accuracy" value={formatAccuracy(user)} />
-        </Row>
+        <ProfileStatistics user={user} />
         <ProProgress user={user} hasUpheldReport={standing?.hasUpheldReport ?? false} />
         <Card>
           <RouteRow icon={Images} label="My asks" route={{ name: 'ownAsks' }} />

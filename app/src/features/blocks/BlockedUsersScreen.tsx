@@ -4,13 +4,15 @@ import { useApiMutation, useApiPages } from '../../api/queries';
 import { Screen } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { useShowConfirmation } from '../../ui/dialogs';
-import { Row } from '../../ui/layout';
+import { Column, layoutStyles, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
 import { EmptyState } from '../../ui/states';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { PersonSummary } from '../accounts/PersonRow';
 
 function BlockedUserRow({ user }: { user: BlockedUser }) {
   const showConfirmation = useShowConfirmation();
+  const hasLargeText = useHasLargeText();
   const unblocking = useApiMutation('unblockUser', { invalidates: ['blocks', 'feed'] });
 
   function confirmUnblocking(): void {
@@ -24,8 +26,10 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
   }
 
   return (
-    <Row gap="sm">
-      <PersonSummary person={user} detail={`@${user.username}`} />
+    <Column gap="sm" style={!hasLargeText && layoutStyles.row}>
+      <Row fills={!hasLargeText}>
+        <PersonSummary person={user} detail={`@${user.username}`} />
+      </Row>
       <Button
         isCompact
         variant="secondary"
@@ -34,7 +38,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }) {
         isBusy={unblocking.isPending}
         onPress={confirmUnblocking}
       />
-    </Row>
+    </Column>
   );
 }
 

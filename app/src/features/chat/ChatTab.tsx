@@ -4,11 +4,13 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { useLiveClient } from '../../api/live';
+import { ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { EmptyState, LoadingState } from '../../ui/states';
 import { spacing } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { buildChatRows, type ChatRow } from './buildChatRows';
 import { isSocketDownAtom, unsentMessagesAtom } from './chatState';
 import { Composer } from './Composer';
@@ -19,6 +21,7 @@ import { useReadState } from './useReadState';
 
 export function ChatTab({ circleId }: { circleId: string }) {
   const liveClient = useLiveClient();
+  const hasLargeText = useHasLargeText();
   const listRef = useRef<FlatList<ChatRow>>(null);
   const { query, messages } = useMessages(circleId);
   const unsentMessages = useAtomValue(unsentMessagesAtom);
@@ -41,11 +44,13 @@ export function ChatTab({ circleId }: { circleId: string }) {
     if (isUnavailable) return null;
     if (query.isPending) return <LoadingState />;
     return (
-      <EmptyState
-        icon={MessageCircle}
-        title="No messages yet"
-        detail="Say hello, or tell everyone what you're choosing."
-      />
+      <ScrollBody>
+        <EmptyState
+          icon={MessageCircle}
+          title="No messages yet"
+          detail="Say hello, or tell everyone what you're choosing."
+        />
+      </ScrollBody>
     );
   }
 
@@ -56,7 +61,7 @@ export function ChatTab({ circleId }: { circleId: string }) {
           <Notice
             icon={MessageCircleOff}
             title="Chat unavailable"
-            detail="What you write is kept until it's back."
+            detail={hasLargeText ? null : "What you write is kept until it's back."}
           >
             <Button label="Try again" variant="plain" isCompact onPress={reconnectChat} />
           </Notice>

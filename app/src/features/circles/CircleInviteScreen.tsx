@@ -38,7 +38,7 @@ export function CircleInviteScreen({ circleId }: { circleId: string }) {
 
   return (
     <Screen title="Invite friends">
-      <QueryView query={membersQuery}>
+      <QueryView scrollsPlaceholder query={membersQuery}>
         {() => (
           <FriendPicker
             header={

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useLiveEvents, useTopic } from '../../api/live';
 import { buildQueryKey, useApiQuery } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
-import { Screen } from '../../navigation/Screen';
+import { Screen, ScrollBody } from '../../navigation/Screen';
 import { TopTabs } from '../../navigation/TopTabs';
 import { IconButton } from '../../ui/IconButton';
 import { QueryPlaceholder } from '../../ui/states';
@@ -85,7 +85,9 @@ export function CircleScreen({ circleId, initialTab }: CircleScreenProps) {
   if (!circle || hasErrorCode(query.error, 'not_found')) {
     return (
       <Screen title="Circle">
-        <QueryPlaceholder query={query} />
+        <ScrollBody>
+          <QueryPlaceholder query={query} />
+        </ScrollBody>
       </Screen>
     );
   }

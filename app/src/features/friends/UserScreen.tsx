@@ -7,7 +7,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { StyleSheet } from 'react-native';
 import { useApiPages, useApiQuery } from '../../api/queries';
 import type { RouteParams } from '../../navigation/routes';
-import { Screen } from '../../navigation/Screen';
+import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Avatar } from '../../ui/Avatar';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/PagedList';
@@ -31,12 +31,14 @@ function ProfileHeader({ person }: { person: Person }) {
   return (
     <Column gap="sm" style={styles.header}>
       <Avatar id={person.id} name={person.displayName} size={88} />
-      <Text variant="title" isCentered>
-        {person.displayName}
-      </Text>
-      <Text color="muted" isCentered>
-        @{person.username} · {person.city}
-      </Text>
+      <Column gap="sm" style={styles.names}>
+        <Text variant="title" isCentered>
+          {person.displayName}
+        </Text>
+        <Text color="muted" isCentered>
+          @{person.username} · {person.city}
+        </Text>
+      </Column>
       {person.isPro && <ProMark />}
       {person.relationship !== 'none' && <Pill {...relationshipPills[person.relationship]} />}
     </Column>
@@ -73,13 +75,18 @@ export function UserScreen({ username }: RouteParams['user']) {
   if (query.data && !isUnavailable) return <PersonProfile person={query.data} />;
   return (
     <Screen title="Profile">
-      {isUnavailable ? (
-        <EmptyState icon={UserRoundX} title="This profile isn't available" />
-      ) : (
-        <QueryPlaceholder query={query} />
-      )}
+      <ScrollBody>
+        {isUnavailable ? (
+          <EmptyState icon={UserRoundX} title="This profile isn't available" />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </ScrollBody>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { alignItems: 'center', paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', paddingBottom: spacing.lg },
+  names: { alignSelf: 'stretch' },
+});

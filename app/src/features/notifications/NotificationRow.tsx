@@ -17,6 +17,7 @@ import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
 import { TouchableRow } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useOpenSubject } from './useOpenSubject';
 
 /** By type, for notifications that have no actor. */
@@ -38,18 +39,20 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const openSubject = useOpenSubject();
   const { type, actor, title, body, createdAt } = notification;
   const timeAgo = formatTimeAgo(useServerTime(60_000) - Date.parse(createdAt));
+  const avatar = actor ? (
+    <Avatar id={actor.id} name={actor.displayName} />
+  ) : (
+    <IconAvatar icon={icons[type] ?? Bell} />
+  );
 
   return (
     <TouchableRow onPress={() => openSubject(notification)}>
       <Card gap="md" style={styles.card}>
-        {actor ? (
-          <Avatar id={actor.id} name={actor.displayName} />
-        ) : (
-          <IconAvatar icon={icons[type] ?? Bell} />
-        )}
+        {!hasLargeText && avatar}
         <Column fills style={styles.text}>
           <Text variant="strong">{title}</Text>
           {body !== '' && <Text style={styles.body}>{body}</Text>}

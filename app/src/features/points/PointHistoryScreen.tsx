@@ -45,7 +45,7 @@ function TransactionRow({ transaction }: { transaction: PointTransaction }) {
       <IconAvatar icon={reasons[reason].icon} />
       <Column fills gap="xs">
         <Text>{reasons[reason].title}</Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" numberOfLines={2}>
           {question ? `${timeAgo} · ${question}` : timeAgo}
         </Text>
       </Column>

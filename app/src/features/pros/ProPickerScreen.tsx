@@ -15,10 +15,13 @@ import { EmptyState, QueryView } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { createStyles, radii, spacing } from '../../ui/theme';
 import { TouchableRow } from '../../ui/Touchable';
+import { truncateText } from '../../ui/truncateText';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useCurrentUser } from '../accounts/currentUser';
 import { useSpend } from '../points/useSpend';
 
 const cost = formatCount(limits.proCost, 'point');
+const maxButtonNameLength = 12;
 
 interface ProOptionRowProps {
   pro: ProOption;
@@ -28,6 +31,7 @@ interface ProOptionRowProps {
 
 function ProOptionRow({ pro, isSelected, onPress }: ProOptionRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableRow
       role="radio"
@@ -35,12 +39,12 @@ function ProOptionRow({ pro, isSelected, onPress }: ProOptionRowProps) {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}
     >
-      <Avatar id={pro.id} name={pro.displayName} size={44} />
+      {!hasLargeText && <Avatar id={pro.id} name={pro.displayName} size={44} />}
       <Column fills>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {pro.displayName}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="caption" color="muted" numberOfLines={2}>
           {pro.isFriend ? `Friend · ${pro.city}` : pro.city}
         </Text>
       </Column>
@@ -101,7 +105,7 @@ export function ProPickerScreen({ askId }: RouteParams['proPicker']) {
         You have {formatCount(points, 'point')}.
       </Text>
       <Button
-        label={`Ask ${selectedPro?.displayName ?? 'a Pro'} for ${cost}`}
+        label={`Ask ${truncateText(selectedPro?.displayName ?? 'a Pro', maxButtonNameLength)} for ${cost}`}
         disabled={!selectedPro}
         isBusy={isSpending}
         onPress={() => spendPoints({ kind: 'pro', askId, proId: selectedId }, goBack)}

@@ -105,15 +105,17 @@ export function CartComparisonScreen({ circleId, itemIds }: RouteParams['cartCom
   if (itemA && itemB) return <Comparison itemA={itemA} itemB={itemB} />;
   return (
     <Screen kind="modal" title={title}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon={ShoppingBag}
-            title="One of these has left the cart"
-            detail="Go back and pick another."
-          />
-        )}
-      </QueryView>
+      <ScrollBody>
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              icon={ShoppingBag}
+              title="One of these has left the cart"
+              detail="Go back and pick another."
+            />
+          )}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -15,7 +15,11 @@ export function CartItemCaption({ item: { note, author, photoState } }: { item: 
           {note}
         </Text>
       )}
-      <Text variant="caption" color={photoState === 'rejected' ? 'danger' : 'muted'}>
+      <Text
+        variant="caption"
+        color={photoState === 'rejected' ? 'danger' : 'muted'}
+        numberOfLines={photoState === 'approved' ? 2 : undefined}
+      >
         {status}
       </Text>
     </Column>

@@ -9,12 +9,14 @@ import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState, QueryView } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { TabLayout } from '../TabLayout';
 import { CartTile } from './CartTile';
 import { comparisonLabels } from './describeCartItem';
 
 export function CartTab({ circleId }: { circleId: string }) {
   const { openScreen } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const query = useApiQuery('listCartItems', { circleId });
   const items = query.data?.items ?? [];
   const approvedIds = items.filter((item) => item.photoState === 'approved').map(({ id }) => id);
@@ -49,11 +51,14 @@ export function CartTab({ circleId }: { circleId: string }) {
             variant="secondary"
             onPress={addItem}
           />
-          <Button
-            label="Ask: A or B?"
-            disabled={selectedIds.length < 2}
-            onPress={() => openScreen({ name: 'cartComparison', circleId, itemIds: selectedIds })}
-          />
+          {/* Stacked, a disabled button would take the height that the photos need. */}
+          {(selectedIds.length === 2 || !hasLargeText) && (
+            <Button
+              label="Ask: A or B?"
+              disabled={selectedIds.length < 2}
+              onPress={() => openScreen({ name: 'cartComparison', circleId, itemIds: selectedIds })}
+            />
+          )}
         </ButtonRow>
       </>
     );
@@ -61,15 +66,16 @@ export function CartTab({ circleId }: { circleId: string }) {
 
   return (
     <TabLayout footer={renderFooter()}>
-      <QueryView query={query}>
+      <QueryView scrollsPlaceholder query={query}>
         {() => (
           <FlashList
             data={items}
-            numColumns={2}
+            numColumns={hasLargeText ? 1 : 2}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <CartTile
                 item={item}
+                aspectRatio={hasLargeText ? 4 / 3 : 3 / 4}
                 badge={comparisonLabels[selectedIds.indexOf(item.id)]}
                 isSelecting={selectedIds.length > 0}
                 onToggle={() => toggleItem(item.id)}

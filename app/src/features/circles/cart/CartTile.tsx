@@ -50,6 +50,8 @@ function CartItemMenuButton({ item }: { item: CartItem }) {
 
 interface CartTileProps {
   item: CartItem;
+  /** Width over height of the photo's frame. */
+  aspectRatio: number;
   /** "A" or "B" while the item is selected. */
   badge: string | undefined;
   /** Once one item is selected, a tap on a photo selects it instead of opening it. */
@@ -57,7 +59,7 @@ interface CartTileProps {
   onToggle: () => void;
 }
 
-export function CartTile({ item, badge, isSelecting, onToggle }: CartTileProps) {
+export function CartTile({ item, aspectRatio, badge, isSelecting, onToggle }: CartTileProps) {
   const openPhotos = useOpenPhotos();
   const name = describeCartItem(item);
   const isSelectable = item.photoState === 'approved';
@@ -75,7 +77,7 @@ export function CartTile({ item, badge, isSelecting, onToggle }: CartTileProps) 
             photoUrl={item.photoUrl}
             badge={badge}
             isHighlighted={isSelected}
-            style={[styles.photo, !isSelectable && styles.unscreened]}
+            style={[{ aspectRatio }, !isSelectable && styles.unscreened]}
           />
         </Touchable>
         {isSelectable && (
@@ -102,7 +104,6 @@ export function CartTile({ item, badge, isSelecting, onToggle }: CartTileProps) 
 
 const styles = StyleSheet.create({
   tile: { padding: 6 },
-  photo: { aspectRatio: 3 / 4 },
   unscreened: { opacity: 0.45 },
   checkbox: { position: 'absolute', alignItems: 'center' },
   ring: {

@@ -28,7 +28,7 @@ function CircleSettings({ circle }: { circle: Circle }) {
   });
 
   return (
-    <ScrollBody>
+    <>
       <Row gap="md">
         <Avatar id={circleId} name={circle.name} size={64} />
         <Column fills>
@@ -65,7 +65,7 @@ function CircleSettings({ circle }: { circle: Circle }) {
         <ExitActions circle={circle} />
       </Card>
       <MemberList circle={circle} />
-    </ScrollBody>
+    </>
   );
 }
 
@@ -73,7 +73,9 @@ export function CircleSettingsScreen({ circleId }: { circleId: string }) {
   const query = useApiQuery('getCircle', { circleId });
   return (
     <Screen title="Members and settings">
-      <QueryView query={query}>{(circle) => <CircleSettings circle={circle} />}</QueryView>
+      <ScrollBody>
+        <QueryView query={query}>{(circle) => <CircleSettings circle={circle} />}</QueryView>
+      </ScrollBody>
     </Screen>
   );
 }
