@@ -70,7 +70,12 @@ export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) =>
     <Screen
       title="Step 1 of 2"
       onBack={confirmSignOut}
-      footer={<Button label="Continue" onPress={submitDate} />}
+      footer={
+        <>
+          <ErrorText message={error} />
+          <Button label="Continue" onPress={submitDate} />
+        </>
+      }
     >
       <ScrollBody>
         <Text variant="title">When were you born?</Text>
@@ -91,7 +96,6 @@ export function BirthDateStep({ onConfirm }: { onConfirm: (birthDate: string) =>
             </Column>
           ))}
         </Row>
-        <ErrorText message={error} />
       </ScrollBody>
     </Screen>
   );
