@@ -19,7 +19,7 @@ export function MainTabs() {
         {openedTabs.map((name) => {
           const TabScreen = screens[name];
           return (
-            <Layer key={name} isActive={name === activeTab}>
+            <Layer key={name} testID={`route:${name}`} isActive={name === activeTab}>
               <TabScreen />
             </Layer>
           );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { addCartItem, createPoll, sendMessage } from '../support/circles';
 import { createPhoto } from '../support/photos';
@@ -41,11 +42,43 @@ async function createActiveUser() {
   return sam;
 }
 
-/** Runs axe once the element with `role` and `name` is on the active screen. */
+/** Reads the keys of `RouteParams` from its source, since a type has no value at run time. */
+async function listRouteNames() {
+  const source = await readFile(
+    new URL('../../app/src/navigation/routes.ts', import.meta.url),
+    'utf8',
+  );
+  return Array.from(source.matchAll(/^ {2}(\w+):/gm), ([, name]) => name);
+}
+
+/** Runs in the page. A switch is not measured, since the label beside it is its target. */
+function inspectActiveScreen() {
+  const minTargetSize = 44;
+  const listExposed = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) => !element.closest('[aria-hidden="true"]'),
+    );
+  return {
+    routeName: listExposed('[data-testid^="route:"]')[0]?.dataset.testid.replace('route:', ''),
+    smallTargets: listExposed('button, textarea, input:not([role="switch"]), [tabindex="0"]')
+      .filter(
+        ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minTargetSize,
+      )
+      .map((element) => element.ariaLabel ?? element.textContent),
+  };
+}
+
+const checkedRouteNames = new Set();
+
+/** Runs axe and measures the targets once the element with `role` and `name` is on the screen. */
 async function checkScreen(page, role, name) {
   await page.getByRole(role, { name }).first().waitFor();
   const violations = await listAccessibilityViolations(page);
-  expect.soft(violations, `The screen with the ${role} "${name}"`).toEqual([]);
+  const { routeName, smallTargets } = await page.evaluate(inspectActiveScreen);
+  checkedRouteNames.add(routeName);
+  expect
+    .soft({ violations, smallTargets }, `The screen with the ${role} "${name}"`)
+    .toEqual({ violations: [], smallTargets: [] });
 }
 
 async function pressButtons(page, names) {
@@ -74,7 +107,18 @@ async function checkNewAskScreens(page) {
   await checkScreen(page, 'button', 'Add photo B');
   await pressButton(page, /blur editor/);
   await checkScreen(page, 'button', 'Add a blur');
-  await pressButtons(page, ['Done', 'Close']);
+  await pressButton(page, 'Done');
+
+  // The upload never gets a response, so the ask stays in the outbox.
+  await page.route('**/api/photos', () => {});
+  await fillField(page, 'Your question', 'Keep it?');
+  await pressButton(page, 'Post ask');
+  await checkScreen(page, 'article', 'Keep it?');
+  await pressButtons(page, ['Done', '1 waiting']);
+  await checkScreen(page, 'heading', 'Outbox');
+  await pressButton(page, 'Discard');
+  await checkScreen(page, 'dialog', 'Discard');
+  await pressButtons(page, ['Discard ask', 'Back']);
 }
 
 async function checkFriendScreens(page) {
@@ -109,7 +153,10 @@ async function checkCircleScreens(page) {
   await checkScreen(page, 'button', 'Post ask');
   await pressButtons(page, ['Close', 'Add to cart']);
   await checkScreen(page, 'textbox', 'Note');
-  await pressButtons(page, ['Close', 'Members and settings']);
+  await pressButton(page, 'Close');
+  await pressTab(page, 'Asks');
+  await checkScreen(page, 'button', 'Ask this circle');
+  await pressButton(page, 'Members and settings');
   await checkScreen(page, 'button', 'Options for Maya');
   await pressButton(page, 'Invite friends');
   await checkScreen(page, 'button', 'Maya');
@@ -180,8 +227,7 @@ async function checkSignUpScreens(page) {
   await checkScreen(page, 'checkbox', 'I accept the terms');
 }
 
-// offline.test.ts checks the outbox screen.
-test('axe finds no violation on any screen of the app', async () => {
+test('every screen of the app passes axe and has 44-point targets', async () => {
   const user = await createActiveUser();
   const page = await openPhone(user);
 
@@ -193,4 +239,10 @@ test('axe finds no violation on any screen of the app', async () => {
   await checkSettingsScreens(page);
   await checkSuspendedScreen(page, user);
   await checkSignUpScreens(page);
+
+  // These two routes open tabs of the `circle` route.
+  const uncheckedRouteNames = (await listRouteNames()).filter(
+    (name) => !checkedRouteNames.has(name),
+  );
+  expect(uncheckedRouteNames).toEqual(['circlePolls', 'circleCart']);
 }, 180_000);

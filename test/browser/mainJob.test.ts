@@ -32,17 +32,40 @@ async function signUp(phone, contact) {
   await pressButton(phone, 'Create account');
 }
 
-test('one person asks, a moderator approves, another votes, and both follow it live to the decision', async () => {
+/** The taps that `phone` receives during `performSteps`. The system's photo picker adds one. */
+async function countTaps(phone, performSteps) {
+  let tapCount = 0;
+  const recordTap = () => void (tapCount += 1);
+  phone.on('filechooser', recordTap);
+  await phone.exposeFunction('recordTap', recordTap);
+  await phone.evaluate(() => addEventListener('pointerdown', () => globalThis.recordTap(), true));
+  await performSteps();
+  return tapCount;
+}
+
+async function postBlurredAsk(phone, question) {
+  const photo = await renderPicture(drawCoat('#F0A81C', '#B9D6DC'));
+  await pressButton(phone, 'New ask');
+  await choosePhoto(phone, photo, () => pressButton(phone, 'Library'));
+  await phone.getByRole('img', { name: 'Your photo' }).click();
+  await fillField(phone, 'Your question', question);
+  await pressButton(phone, 'Post ask');
+  await waitForText(phone, 'Your photo is being checked');
+}
+
+async function castVote(phone) {
+  await pressButton(phone, 'Love it');
+  await phone.getByLabel('Love it: 1 vote, 100%, your choice').waitFor();
+}
+
+test('one person asks in five taps, a moderator approves, another votes in one, and both follow it live to the decision', async () => {
   vi.spyOn(world.ports.photoScreen, 'screenPhoto').mockResolvedValue('unsure');
   const asker = await openPhone();
   await signUp(asker, 'maya@example.com');
-  await pressButton(asker, 'New ask');
-  await pressButton(asker, 'Add a photo');
-  const photo = await renderPicture(drawCoat('#F0A81C', '#B9D6DC'));
-  await choosePhoto(asker, photo, () => pressButton(asker, 'Choose from library'));
-  await waitForText(asker, 'Add photo B');
-  await fillField(asker, 'Your question', 'Too loud for the office?');
-  await pressButton(asker, 'Post ask');
+  const askTapCount = await countTaps(asker, () =>
+    postBlurredAsk(asker, 'Too loud for the office?'),
+  );
+  expect(askTapCount).toBe(5);
 
   const sam = await world.createUser({ displayName: 'Sam' });
   const moderator = await openPage('/console');
@@ -54,7 +77,7 @@ test('one person asks, a moderator approves, another votes, and both follow it l
   await waitForText(asker, 'Waiting for the first vote');
 
   const voter = await openPhone(sam);
-  await pressButton(voter, 'Love it');
+  expect(await countTaps(voter, () => castVote(voter))).toBe(1);
   await waitForText(asker, 'love it · 1 vote');
   await fillField(voter, 'Add a reason (optional)', 'The belt makes it');
   await pressButton(voter, 'Send reason');

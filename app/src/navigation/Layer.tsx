@@ -6,17 +6,19 @@ interface LayerProps {
   isActive: boolean;
   /** Keeps an inactive layer drawn, for a gesture that uncovers it. */
   staysVisible?: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
 /** An inactive layer keeps its state and scroll position, and is hidden from screen readers. */
-export function Layer({ isActive, staysVisible, children }: LayerProps) {
+export function Layer({ isActive, staysVisible, testID, children }: LayerProps) {
   const isParentFocused = useIsFocused();
   return (
     <View
       // A flattened view would detach and reattach its native children when `aria-hidden` changes.
       collapsable={false}
       aria-hidden={!isActive}
+      testID={testID}
       style={[StyleSheet.absoluteFill, !isActive && !staysVisible && styles.hidden]}
     >
       <FocusContext value={isParentFocused && isActive}>{children}</FocusContext>

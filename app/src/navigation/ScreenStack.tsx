@@ -75,6 +75,7 @@ export function ScreenStack({ screens, children }: { screens: Screens; children:
         return (
           <Layer
             key={`${index}:${JSON.stringify(route)}`}
+            testID={`route:${route.name}`}
             isActive={index === stack.length - 1}
             staysVisible={index === stack.length - 2}
           >
