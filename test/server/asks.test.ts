@@ -166,3 +166,9 @@ test('own asks are paged, newest first', async () => {
   expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual(expectedIds);
   expect(lastPage.cursor).toBeNull();
 });
+
+test("an ask's timestamps are in UTC with milliseconds", async () => {
+  const { createdAt, liveAt, endsAt } = await world.createAsk(await world.createUser());
+  const timestamps = [createdAt, liveAt, endsAt];
+  expect(timestamps).toEqual(timestamps.map((timestamp) => new Date(timestamp).toISOString()));
+});

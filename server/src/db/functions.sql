@@ -5,6 +5,10 @@ begin
   raise exception using errcode = 'RF001', message = p_code, detail = p_details::text;
 end $$;
 
+-- The form in which the server answers with a timestamp column: JavaScript's `toISOString`.
+create function format_timestamp(p_value timestamptz) returns text language sql stable
+return to_char(p_value at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
 -- The subject of the request's token, or null when signed out.
 create function current_user_id() returns uuid language sql stable
 return nullif(current_setting('app.user_id', true), '')::uuid;

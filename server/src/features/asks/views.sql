@@ -11,7 +11,8 @@ select
       select name from circle_members join circles on circles.id = circle_members.circle_id
       where circles.id = ask.circle_id and user_id = viewer_id),
     'state', get_current_state(state, ends_at), 'decision', decision, 'removalReason', removal_reason,
-    'createdAt', ask.created_at, 'liveAt', live_at, 'endsAt', ends_at, 'boostedUntil', boosted_until,
+    'createdAt', format_timestamp(ask.created_at), 'liveAt', format_timestamp(live_at),
+    'endsAt', format_timestamp(ends_at), 'boostedUntil', format_timestamp(boosted_until),
     'version', version,
     'countYes', case when has_split then count_yes end,
     'countNo', case when has_split then count_no end,
