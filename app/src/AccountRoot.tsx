@@ -3,7 +3,9 @@ import { memo, useState } from 'react';
 import { useApiQuery } from './api/queries';
 import { SignUpFlow } from './features/accounts/SignUpFlow';
 import { useLiveTallies } from './features/asks/askCache';
-import { useCircleSync } from './features/circles/useCircleSync';
+import { usePersistedChatState } from './features/chat/chatState';
+import { useMessageSender } from './features/chat/useMessageSender';
+import { useEvictFormerCircles } from './features/circles/useEvictFormerCircles';
 import { SuspendedScreen } from './features/privacy/SuspendedScreen';
 import { MainTabs } from './MainTabs';
 import { useOpenPendingLink } from './navigation/PendingLink';
@@ -15,7 +17,9 @@ import { QueryPlaceholder } from './ui/states';
 
 const MemberApp = memo(function MemberApp() {
   useLiveTallies();
-  useCircleSync();
+  usePersistedChatState();
+  useMessageSender();
+  useEvictFormerCircles();
   useOpenPendingLink();
   return (
     <ScreenStack screens={screens}>

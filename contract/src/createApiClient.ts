@@ -24,7 +24,7 @@ export interface ApiClientOptions {
   onError?: (error: ApiError) => void;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   timeoutMs?: number;
   idempotencyKey?: string;
   onUploadProgress?: (fraction: number) => void;

@@ -12,7 +12,7 @@ import { monitoringEndpoints } from './features/monitoring';
 import { notificationEndpoints, notificationErrors } from './features/notifications';
 import { photoEndpoints, photoErrors } from './features/photos';
 import { pointEndpoints, pointErrors } from './features/points';
-import { privacyEndpoints, privacyErrors } from './features/privacy';
+import { privacyEndpoints } from './features/privacy';
 import { proEndpoints, proErrors } from './features/pros';
 import { systemEndpoints } from './features/system';
 import { voteEndpoints, voteErrors } from './features/votes';
@@ -49,7 +49,6 @@ export const errors = {
   ...chatErrors,
   ...notificationErrors,
   ...moderationErrors,
-  ...privacyErrors,
 };
 
 export type FeatureEvent = AskEvent | ChatEvent;

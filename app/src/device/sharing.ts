@@ -1,4 +1,4 @@
-export interface Download {
+interface Download {
   url: string;
   headers: Record<string, string>;
   fileName: string;

@@ -41,7 +41,7 @@ export interface RouteParams {
   deleteAccount: object;
 }
 
-export type RouteName = keyof RouteParams;
+type RouteName = keyof RouteParams;
 export type Route = { [Name in RouteName]: { name: Name } & RouteParams[Name] }[RouteName];
 export type Screens = { [Name in RouteName]: ComponentType<RouteParams[Name]> };
 

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listPageItems } from '../api/pages';
 import { QueryPlaceholder } from './states';
 import { spacing } from './theme';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
@@ -36,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   const listRef = ref ?? ownRef;
   const handleLayout = useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = useMemo(() => listPageItems(query.data), [query.data]);
   const placeholder = <QueryPlaceholder query={query} />;
 
   function refreshItems(): void {
@@ -67,7 +68,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={renderFooter()}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      refreshing={isRefreshing && !query.isPaused}
+      refreshing={isRefreshing}
       onRefresh={refreshItems}
       // New items arrive at the top, where they should come into view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated, Easing, useAnimatedValue } from 'react-native';
 
 const durationMs = 280;
 
@@ -18,7 +18,7 @@ export async function animateValue(value: Animated.Value, toValue: number): Prom
 
 /** A value that starts at `initialValue` and follows `targetValue`. */
 export function useAnimatedTarget(targetValue: number, initialValue = 0): Animated.Value {
-  const [value] = useState(() => new Animated.Value(initialValue));
+  const value = useAnimatedValue(initialValue);
   useEffect(() => void animateValue(value, targetValue), [value, targetValue]);
   return value;
 }

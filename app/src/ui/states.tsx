@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { createApiError, hasErrorCode } from '@pov/contract';
+import { hasErrorCode } from '@pov/contract';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Button } from './Button';
@@ -63,13 +63,12 @@ export function QueryPlaceholder({ query }: { query: QueryStatus }) {
   if (query.error && hasErrorCode(query.error, 'not_found')) {
     return <EmptyState icon={SearchX} title={query.error.message} />;
   }
-  const error = query.fetchStatus === 'paused' ? createApiError('unreachable') : query.error;
-  if (!error || query.fetchStatus === 'fetching') return <LoadingState />;
+  if (!query.error || query.fetchStatus === 'fetching') return <LoadingState />;
   return (
     <EmptyState
       icon={CloudOff}
       title="Couldn't load this"
-      detail={error.message}
+      detail={query.error.message}
       action={{ label: 'Try again', onPress: query.refetch }}
     />
   );

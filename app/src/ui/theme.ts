@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 const lightColors = {
   background: '#FAF7F2',
@@ -13,7 +12,7 @@ const lightColors = {
   danger: '#B3261E',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {
@@ -40,13 +39,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { control: 14, photo: 16, card: 22, pill: 999 };
 export const minTouchSize = 44;
 
-function subscribeToScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(() => onChange());
-  return () => subscription.remove();
-}
-
 export function useIsDark(): boolean {
-  return useSyncExternalStore(subscribeToScheme, () => Appearance.getColorScheme() === 'dark');
+  return useColorScheme() === 'dark';
 }
 
 export function useColors(): Colors {

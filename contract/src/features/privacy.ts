@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { limitPerHour, type EndpointGroup, type ErrorGroup } from '../core/endpoint';
+import { limitPerHour, type EndpointGroup } from '../core/endpoint';
 import { stringField } from '../core/fields';
 import { limits } from '../limits';
 
@@ -64,5 +64,3 @@ export const privacyEndpoints = {
     access: 'account',
   },
 } satisfies EndpointGroup;
-
-export const privacyErrors = {} satisfies ErrorGroup;

@@ -34,7 +34,7 @@ export function getBackoffDelayMs(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
-/** A socket that authenticates, keeps its subscriptions across reconnects and detects silence. */
+/** A socket that authenticates, reconnects after a ping timeout and restores its subscriptions. */
 export class LiveClient {
   isConnected = false;
   private socket: Socket | undefined;

@@ -2,7 +2,7 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import { string } from 'yup';
 import { normalizeDigits } from './normalizeDigits';
 
-export interface PhoneContact {
+interface PhoneContact {
   kind: 'phone';
   /** E.164. */
   address: string;

@@ -2,7 +2,8 @@ import { endpoints, hasErrorCode, type Endpoint, type Page } from '@pov/contract
 import { hashKey, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
 import { memoize, sortBy } from 'es-toolkit';
 import type { SchemaFieldDescription } from 'yup';
-import { getQueryResource } from '../queries';
+import { keepFirstPages } from '../pages';
+import { buildQueryKey, getQueryResource } from '../queries';
 
 export type DehydratedQuery = DehydratedState['queries'][number];
 
@@ -30,11 +31,13 @@ function isGone({ state }: DehydratedQuery): boolean {
 }
 
 function trimPages(data: InfiniteData<Page<{ id: string }>>, isItemGone: (id: string) => boolean) {
+  const { pages, pageParams } = keepFirstPages(data, storedPageCount);
   return {
-    pageParams: data.pageParams.slice(0, storedPageCount),
-    pages: data.pages
-      .slice(0, storedPageCount)
-      .map((page) => ({ ...page, items: page.items.filter(({ id }) => !isItemGone(id)) })),
+    pageParams,
+    pages: pages.map((page) => ({
+      ...page,
+      items: page.items.filter(({ id }) => !isItemGone(id)),
+    })),
   };
 }
 
@@ -47,7 +50,7 @@ function getPriority({ queryKey }: DehydratedQuery): number {
 /** The user, the feeds and then the newest responses that fit, without what the server says is gone. */
 export function selectStoredQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
   const goneHashes = new Set(queries.filter(isGone).map(({ queryHash }) => queryHash));
-  const isAskGone = (askId: string) => goneHashes.has(hashKey(['getAsk', { askId }]));
+  const isAskGone = (askId: string) => goneHashes.has(hashKey(buildQueryKey('getAsk', { askId })));
   const storedQueries: DehydratedQuery[] = [];
   let totalLength = 0;
 

@@ -14,7 +14,7 @@ import { useOutbox } from '../outbox/useOutbox';
  * Returns the function that erases all that this phone holds of the account, and ends its session.
  * It needs no connection: `useRevokeEndedSession` tells the server when there is one.
  */
-export function useForgetAccount(): (notice?: string) => Promise<void> {
+export function useEraseDataAndSignOut(): (notice?: string) => Promise<void> {
   const { sharing } = useDevice();
   const { endSession } = useSession();
   const storage = useAccountStorage();
@@ -43,7 +43,7 @@ export function useSignOut(): () => void {
   const atomStore = useStore();
   const outbox = useOutbox();
   const showConfirmation = useShowConfirmation();
-  const forgetAccount = useForgetAccount();
+  const eraseDataAndSignOut = useEraseDataAndSignOut();
   return () => {
     const unsentWork = listUnsentWork(outbox.listEntries(), atomStore);
     showConfirmation({
@@ -54,7 +54,7 @@ export function useSignOut(): () => void {
           : "You'll need a new code to sign back in.",
       confirmLabel: 'Sign out',
       isDestructive: true,
-      onConfirm: () => forgetAccount(),
+      onConfirm: () => eraseDataAndSignOut(),
     });
   };
 }

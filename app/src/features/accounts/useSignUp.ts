@@ -3,7 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { useDevice } from '../../device/DeviceContext';
 import { storeCurrentUser } from './currentUser';
-import { useForgetAccount } from './useSignOut';
+import { useEraseDataAndSignOut } from './useSignOut';
 
 /** The fixed-offset IANA zone nearest to the phone's clock. As in POSIX, west is positive. */
 function getFixedOffsetTimeZone(): string {
@@ -15,7 +15,7 @@ export function useSignUp() {
   const api = useApi();
   const { getTimeZone } = useDevice();
   const queryClient = useQueryClient();
-  const forgetAccount = useForgetAccount();
+  const eraseDataAndSignOut = useEraseDataAndSignOut();
 
   /** A phone's time zone can be a bare offset, or be missing from the server's time zone data. */
   async function createUser(fields: Omit<Input<'signUp'>, 'timeZone'>): Promise<User> {
@@ -34,6 +34,6 @@ export function useSignUp() {
     onSuccess: (user) => storeCurrentUser(queryClient, user),
     // With these refusals, the server has erased the account.
     onError: (error) =>
-      hasErrorCode(error, 'under_age', 'suspended') && forgetAccount(error.message),
+      hasErrorCode(error, 'under_age', 'suspended') && eraseDataAndSignOut(error.message),
   });
 }

@@ -29,7 +29,7 @@ function describeStatus(ask: Ask, nowMs: number, showsSeconds = false): PillProp
   };
 }
 
-/** The state or the time left. It keeps the clock to itself, so a tick re-renders nothing else. */
+/** The state or the time left. The timer's state is local, so a tick re-renders nothing else. */
 export function AskStatus({ ask, showsSeconds }: { ask: Ask; showsSeconds?: boolean }) {
   const nowMs = useServerTime(showsSeconds ? 1000 : coarseTickMs);
   return <Pill {...describeStatus(ask, nowMs, showsSeconds)} />;

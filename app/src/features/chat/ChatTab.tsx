@@ -26,7 +26,7 @@ export function ChatTab({ circleId }: { circleId: string }) {
   const { query, messages } = useMessages(circleId);
   const unsentMessages = useAtomValue(unsentMessagesAtom);
   const isSocketDown = useAtomValue(isSocketDownAtom);
-  const isUnavailable = isSocketDown || query.isError || query.isPaused;
+  const isUnavailable = isSocketDown || query.isError;
   const firstUnreadId = useReadState(circleId, messages, !isUnavailable && !query.isRefetching);
 
   const rows = useMemo(() => {

@@ -3,10 +3,10 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { useLiveEvents } from '../../api/live';
+import { keepFirstPages } from '../../api/pages';
 import { buildQueryKey, invalidateResource, useApiPages } from '../../api/queries';
 import {
   insertMessage,
-  keepNewestPage,
   listMessages,
   removeMessage,
   replaceMessage,
@@ -47,7 +47,7 @@ export function useMessages(circleId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const query = useApiPages('listMessages', { circleId });
-  const messages = useMemo(() => (query.data ? listMessages(query.data) : []), [query.data]);
+  const messages = useMemo(() => listMessages(query.data), [query.data]);
 
   useLiveEvents((event) => {
     if (event.type === 'message.received' && event.message.circleId === circleId) {
@@ -63,7 +63,10 @@ export function useMessages(circleId: string) {
   });
 
   // Opening the room again then costs one request, however far back the user had scrolled.
-  useEffect(() => () => updateRoom(queryClient, circleId, keepNewestPage), [queryClient, circleId]);
+  useEffect(
+    () => () => updateRoom(queryClient, circleId, (data) => keepFirstPages(data, 1)),
+    [queryClient, circleId],
+  );
 
   return { query, messages };
 }

@@ -1,13 +1,12 @@
 import { limits, type ChatMessage, type Page } from '@pov/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { chunk, orderBy } from 'es-toolkit';
+import { listPageItems } from '../../api/pages';
 
 /** The loaded part of a room, newest message first. */
 export type MessagePages = InfiniteData<Page<ChatMessage>>;
 
-export function listMessages({ pages }: MessagePages): ChatMessage[] {
-  return pages.flatMap((page) => page.items);
-}
+export const listMessages = listPageItems<ChatMessage>;
 
 /** A refetch loads as many pages as are cached, so each must stay at the server's page size. */
 function buildPages(messages: ChatMessage[], olderCursor: string | null): MessagePages {
@@ -40,8 +39,4 @@ export function replaceMessage(data: MessagePages, message: ChatMessage): Messag
 export function removeMessage(data: MessagePages, messageId: string): MessagePages {
   const messages = listMessages(data).filter(({ id }) => id !== messageId);
   return buildPages(messages, getOlderCursor(data));
-}
-
-export function keepNewestPage({ pages, pageParams }: MessagePages): MessagePages {
-  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

@@ -28,7 +28,6 @@ export function useMessageSender(): void {
   const { mutate: sendMessage, isPending } = useMutation({
     mutationFn: ({ id, circleId, body, replyToId }: UnsentMessage) =>
       api.sendMessage({ id, circleId, body, replyToId }),
-    networkMode: 'always',
     meta: { showsOwnError: true },
     onSuccess(message) {
       storeNewMessage(queryClient, message);

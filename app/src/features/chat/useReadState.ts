@@ -1,13 +1,10 @@
-import type { ChatMessage, ChatSummary } from '@pov/contract';
+import type { ChatMessage } from '@pov/contract';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useApiMutation, useApiQuery } from '../../api/queries';
+import { useApiMutation } from '../../api/queries';
 import { useIsFocused } from '../../navigation/navigation';
 import { useCurrentUserId } from '../accounts/currentUser';
-
-export function useChatSummary(circleId: string): ChatSummary | undefined {
-  return useApiQuery('listChats', undefined).data?.items.find((chat) => chat.circleId === circleId);
-}
+import { useChatSummary } from './useChatSummary';
 
 const subscribeToForeground = (onChange: () => void) => focusManager.subscribe(onChange);
 

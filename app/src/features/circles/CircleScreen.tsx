@@ -1,10 +1,9 @@
 import { formatCount, hasErrorCode, type Topic } from '@pov/contract';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useLiveEvents, useTopic } from '../../api/live';
-import { buildQueryKey, useApiQuery } from '../../api/queries';
+import { buildQueryKey, refetchQueries, useApiQuery } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { TopTabs } from '../../navigation/TopTabs';
@@ -22,13 +21,10 @@ type TabKey = keyof typeof tabComponents;
 const tabEndpointNames = ['listMessages', 'listPolls', 'listCartItems', 'listCircleAsks'] as const;
 
 function refetchTabs(queryClient: QueryClient, circleId: string): void {
-  for (const name of tabEndpointNames) {
-    const queryKey = buildQueryKey(name, { circleId });
-    // Invalidation alone would reuse a first fetch that is in flight, and so miss what followed it.
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
-  }
+  const queryKeys = tabEndpointNames.map((name) => buildQueryKey(name, { circleId }));
+  void refetchQueries(queryClient, (query) =>
+    queryKeys.some((queryKey) => matchQuery({ queryKey }, query)),
+  );
 }
 
 interface CircleScreenProps {
@@ -53,11 +49,6 @@ function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
     return { key, title: showsCount ? `${name} (${waitingCount})` : name };
   }
 
-  function selectTab(key: TabKey): void {
-    Keyboard.dismiss();
-    setActiveKey(key);
-  }
-
   return (
     <TopTabs
       tabs={[
@@ -67,7 +58,7 @@ function CircleTabs({ circleId, initialTab = 'chat' }: CircleScreenProps) {
         buildTab('asks', 'Asks'),
       ]}
       activeKey={activeKey}
-      onChange={selectTab}
+      onChange={setActiveKey}
       renderTab={(key) => {
         const Tab = tabComponents[key];
         return <Tab circleId={circleId} />;

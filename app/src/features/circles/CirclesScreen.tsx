@@ -54,7 +54,7 @@ export function CirclesScreen() {
           invitations.length > 0 ? <Column gap="md">{invitationCards}</Column> : null
         }
         ListEmptyComponent={renderEmptyState()}
-        refreshing={isRefreshing && !query.isPaused}
+        refreshing={isRefreshing}
         onRefresh={refreshList}
         contentContainerStyle={styles.content}
       />

@@ -62,9 +62,7 @@ export function NewCircleScreen() {
     try {
       await api.inviteMember({ circleId, userId });
     } catch (error) {
-      if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invitee_not_friend')) {
-        throw error;
-      }
+      if (!hasErrorCode(error, 'not_found', 'invitee_not_friend')) throw error;
     }
   }
 

@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/states';
 import { FeedCard } from './FeedCard';
 import { useFeed } from './useFeed';
 import { usePrefetchPhotos } from './usePrefetchPhotos';
-import { useReturnAfterAbsence } from './useReturnAfterAbsence';
+import { useRefocusAfterTimeout } from './useRefocusAfterTimeout';
 
 /** Not wrapped in `memo`, inside which React 19.2 never updates a `useEffectEvent` callback. */
 export function FeedList({ tab }: { tab: FeedTab }) {
@@ -26,8 +26,8 @@ export function FeedList({ tab }: { tab: FeedTab }) {
     void refreshFeed();
   }
 
-  usePrefetchPhotos(query.data?.pages);
-  useReturnAfterAbsence(() => onlineManager.isOnline() && restartFeed());
+  usePrefetchPhotos(query.data);
+  useRefocusAfterTimeout(() => onlineManager.isOnline() && restartFeed());
 
   const handleTabReselection = useEffectEvent(() => {
     if (isFocused) restartFeed();

@@ -2,6 +2,7 @@ import type { Ask, FeedTab, Page } from '@pov/contract';
 import { onlineManager, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useStore } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
+import { keepFirstPages } from '../../api/pages';
 import { buildQueryKey, useApiPages } from '../../api/queries';
 import { useIsFocused } from '../../navigation/navigation';
 import { voteTapCountAtom } from '../votes/VoteButtons';
@@ -35,8 +36,7 @@ export function useFeed(tab: FeedTab) {
     if (onlineManager.isOnline()) {
       queryClient.setQueryData<InfiniteData<Page<Ask>>>(
         queryKey,
-        (data) =>
-          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+        (data) => data && keepFirstPages(data, 1),
       );
     }
     return query.refetch();

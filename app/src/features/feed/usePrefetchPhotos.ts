@@ -1,20 +1,22 @@
 import type { Ask, Page } from '@pov/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import { compact, noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useIsOnline } from '../../api/connectivity';
+import { keepFirstPages, listPageItems } from '../../api/pages';
 import { storedPageCount } from '../../api/storage/storedQueries';
 import { useIsFocused } from '../../navigation/navigation';
 import { usePhotoCache } from '../photos/useCachedPhoto';
 
 /** Downloads the photos of the stored pages one at a time, so that those cards work offline. */
-export function usePrefetchPhotos(pages: Page<Ask>[] | undefined): void {
+export function usePrefetchPhotos(feed: InfiniteData<Page<Ask>> | undefined): void {
   const { loadPhoto } = usePhotoCache();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!pages || !isFocused || !isOnline) return undefined;
-    const asks = pages.slice(0, storedPageCount).flatMap(({ items }) => items);
+    if (!feed || !isFocused || !isOnline) return undefined;
+    const asks = listPageItems(keepFirstPages(feed, storedPageCount));
     const photoUrls = compact(asks.flatMap(({ photoAUrl, photoBUrl }) => [photoAUrl, photoBUrl]));
     let isCancelled = false;
 
@@ -27,5 +29,5 @@ export function usePrefetchPhotos(pages: Page<Ask>[] | undefined): void {
     return () => {
       isCancelled = true;
     };
-  }, [pages, isFocused, isOnline, loadPhoto]);
+  }, [feed, isFocused, isOnline, loadPhoto]);
 }

@@ -70,8 +70,7 @@ function PersonProfile({ person }: { person: Person }) {
 export function UserScreen({ username }: RouteParams['user']) {
   const query = useApiQuery('getPerson', { username });
   // A link can hold a username that is not valid.
-  const isUnavailable =
-    hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_input');
+  const isUnavailable = hasErrorCode(query.error, 'not_found', 'invalid_input');
   if (query.data && !isUnavailable) return <PersonProfile person={query.data} />;
   return (
     <Screen title="Profile">

@@ -16,7 +16,7 @@ export interface PhotoFrameProps {
   children?: ReactNode;
 }
 
-/** Shows the whole photo, so an outfit keeps its shoes. A blurred copy fills the rest of the frame. */
+/** Shows the photo uncropped. A blurred copy fills the rest of the frame. */
 export function PhotoFrame({
   uri,
   badge,

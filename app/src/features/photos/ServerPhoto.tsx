@@ -6,14 +6,12 @@ import { useCachedPhoto } from './useCachedPhoto';
 /** A photo at a card's size, from an address that the API gave. */
 export function ServerPhoto({
   photoUrl,
-  children,
   ...props
-}: Omit<PhotoFrameProps, 'uri'> & { photoUrl: string }) {
+}: Omit<PhotoFrameProps, 'uri' | 'children'> & { photoUrl: string }) {
   const { uri, isError } = useCachedPhoto(photoUrl, 'card');
   return (
     <PhotoFrame uri={uri} {...props}>
       {isError && <PhotoPlaceholder />}
-      {children}
     </PhotoFrame>
   );
 }

@@ -2,7 +2,7 @@ import { atom, useSetAtom } from 'jotai';
 import { useNavigation } from '../../navigation/navigation';
 import type { EditablePhoto } from './blurSpots';
 
-/** What the blur editor works on. A route holds plain values, so this travels beside it. */
+/** The blur editor's input. It is passed in an atom, since route parameters must be serializable. */
 export interface BlurSession {
   /** One photo, or A and B. */
   photos: EditablePhoto[];

@@ -10,10 +10,10 @@ const doubleTapIntervalMs = 300;
 const tapTolerance = 10;
 const minSwipeDistance = 60;
 
-interface Fingers {
+interface TouchGeometry {
   count: number;
   center: Point;
-  /** The fingers' mean distance from `center`. */
+  /** The touches' mean distance from `center`. */
   spread: number;
 }
 
@@ -23,7 +23,7 @@ interface ZoomCallbacks {
   onSwipe: () => void;
 }
 
-function measureFingers(touches: NativeTouchEvent[], frame: Size): Fingers {
+function measureTouches(touches: NativeTouchEvent[], frame: Size): TouchGeometry {
   const points = touches.map(({ pageX, pageY }) => ({
     x: pageX - frame.width / 2,
     y: pageY - frame.height / 2,
@@ -42,7 +42,7 @@ export function createZoomController(frame: Size, { onZoomChange, onSwipe }: Zoo
   };
   const valueNames = ['x', 'y', 'scale'] as const;
   let zoom = noZoom;
-  let fingers: Fingers = { count: 0, center: noZoom, spread: 0 };
+  let geometry: TouchGeometry = { count: 0, center: noZoom, spread: 0 };
   let hasPinched = false;
   let lastTapTimeMs = 0;
 
@@ -53,31 +53,31 @@ export function createZoomController(frame: Size, { onZoomChange, onSwipe }: Zoo
     onZoomChange(zoom.scale > 1);
   }
 
-  function followFingers(touches: NativeTouchEvent[]): void {
-    const previous = fingers;
-    fingers = measureFingers(touches, frame);
-    hasPinched ||= fingers.count > 1;
-    // The centre jumps when a finger is added or lifted.
-    if (fingers.count !== previous.count) return;
-    const factor = previous.spread > 0 ? fingers.spread / previous.spread : 1;
-    zoom = applyZoomStep(zoom, { factor, from: previous.center, to: fingers.center }, frame);
+  function handleTouchMove(touches: NativeTouchEvent[]): void {
+    const previous = geometry;
+    geometry = measureTouches(touches, frame);
+    hasPinched ||= geometry.count > 1;
+    // The centre jumps when a touch starts or ends.
+    if (geometry.count !== previous.count) return;
+    const factor = previous.spread > 0 ? geometry.spread / previous.spread : 1;
+    zoom = applyZoomStep(zoom, { factor, from: previous.center, to: geometry.center }, frame);
     for (const name of valueNames) values[name].setValue(zoom[name]);
   }
 
   function handleTap(): void {
     const isDoubleTap = Date.now() - lastTapTimeMs < doubleTapIntervalMs;
     lastTapTimeMs = isDoubleTap ? 0 : Date.now();
-    if (isDoubleTap) toggleZoom(fingers.center);
+    if (isDoubleTap) toggleZoom(geometry.center);
   }
 
   const { panHandlers } = PanResponder.create({
     onStartShouldSetPanResponder: () => true,
     onPanResponderTerminationRequest: () => zoom.scale === 1,
     onPanResponderGrant({ nativeEvent }) {
-      fingers = measureFingers(nativeEvent.touches, frame);
+      geometry = measureTouches(nativeEvent.touches, frame);
       hasPinched = false;
     },
-    onPanResponderMove: ({ nativeEvent }) => followFingers(nativeEvent.touches),
+    onPanResponderMove: ({ nativeEvent }) => handleTouchMove(nativeEvent.touches),
     onPanResponderRelease(_, { dx, dy }) {
       if (hasPinched) onZoomChange(zoom.scale > 1);
       else if (Math.hypot(dx, dy) < tapTolerance) handleTap();

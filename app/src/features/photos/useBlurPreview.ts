@@ -2,12 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDevice } from '../../device/DeviceContext';
 import type { EditablePhoto } from './blurSpots';
 import { renderUpload } from './renderUpload';
+import { toDataUri } from './toDataUri';
 
 export const blurFailureMessage = "Couldn't blur this photo, so nothing was sent. Try again.";
-
-function toDataUri(base64: string): string {
-  return `data:image/jpeg;base64,${base64}`;
-}
 
 /** The photo as it would be uploaded. Key the calling component by `photo.id`. */
 export function useBlurPreview(photo: EditablePhoto) {

@@ -13,7 +13,7 @@ import { storeAsk } from '../asks/askCache';
 type Spend = Omit<Input<'spendPoints'>, 'id'>;
 
 /** By `buildSpendKey`. An id is reused until the server answers it, so trying again charges once. */
-const unansweredIdsAtom = atom<Record<string, string>>({});
+const pendingRequestIdsAtom = atom<Record<string, string>>({});
 
 function buildSpendKey({ kind, askId, proId }: Spend): string {
   return [kind, askId, proId].join(':');
@@ -34,7 +34,7 @@ export function useSpend() {
   const { openScreen } = useNavigation();
 
   function releaseId(spend: Spend): void {
-    store.set(unansweredIdsAtom, (ids) => omit(ids, [buildSpendKey(spend)]));
+    store.set(pendingRequestIdsAtom, (ids) => omit(ids, [buildSpendKey(spend)]));
   }
 
   function showEarningHint(message: string): void {
@@ -65,8 +65,8 @@ export function useSpend() {
   /** `onSuccess` is skipped if the calling component has unmounted by then. */
   function spendPoints(spend: Spend, onSuccess?: () => void): void {
     const key = buildSpendKey(spend);
-    const id = store.get(unansweredIdsAtom)[key] ?? createId();
-    store.set(unansweredIdsAtom, (ids) => ({ ...ids, [key]: id }));
+    const id = store.get(pendingRequestIdsAtom)[key] ?? createId();
+    store.set(pendingRequestIdsAtom, (ids) => ({ ...ids, [key]: id }));
     spending.mutate({ ...spend, id }, { onSuccess });
   }
 

@@ -9,7 +9,7 @@ import { ErrorText } from '../../ui/ErrorText';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useCurrentUser } from '../accounts/currentUser';
-import { useForgetAccount } from '../accounts/useSignOut';
+import { useEraseDataAndSignOut } from '../accounts/useSignOut';
 import { DownloadDataCard } from './DownloadDataCard';
 import { TitledText } from './TitledText';
 import { useIsDownloadingData } from './useDownloadData';
@@ -17,12 +17,12 @@ import { useIsDownloadingData } from './useDownloadData';
 export function DeleteAccountScreen({ onBack }: { onBack?: () => void }) {
   const { username } = useCurrentUser();
   const showConfirmation = useShowConfirmation();
-  const forgetAccount = useForgetAccount();
+  const eraseDataAndSignOut = useEraseDataAndSignOut();
   // Deleting revokes the session, which would cut a running download short.
   const isDownloading = useIsDownloadingData();
   const deletion = useApiMutation('deleteAccount', {
     meta: { showsOwnError: true },
-    onSuccess: () => forgetAccount('Your account is deleted.'),
+    onSuccess: () => eraseDataAndSignOut('Your account is deleted.'),
   });
 
   function confirmDeletion() {

@@ -1,3 +1,4 @@
+import { listPageItems } from '../../api/pages';
 import { useApiPages } from '../../api/queries';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
@@ -7,7 +8,7 @@ import { ProRequestCard } from './ProRequestCard';
 /** The Pro requests about one of the user's own asks. */
 export function AskVerdicts({ askId }: { askId: string }) {
   const query = useApiPages('listProRequests', { list: 'sent', askId });
-  const requests = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const requests = listPageItems(query.data);
   if (requests.length === 0) return null;
   return (
     <Column gap="sm">

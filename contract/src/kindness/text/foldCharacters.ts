@@ -1,10 +1,10 @@
+import { once } from 'es-toolkit';
 import { resolveConfusablesTransformer, resolveLeetSpeakTransformer } from 'obscenity';
-import { createLazyValue } from './createLazyValue';
 
 type Transformer = ReturnType<typeof resolveConfusablesTransformer>;
 
-const getConfusablesTransformer = createLazyValue(resolveConfusablesTransformer);
-const getLeetTransformer = createLazyValue(resolveLeetSpeakTransformer);
+const getConfusablesTransformer = once(resolveConfusablesTransformer);
+const getLeetTransformer = once(resolveLeetSpeakTransformer);
 
 /** Accents, zero-width characters, blank fillers and emoji skin tones. */
 const ignoredCharacter = /\p{M}|\p{Cf}|[\u115f\u1160\u2800]|[\u{1f3fb}-\u{1f3ff}]/gu;

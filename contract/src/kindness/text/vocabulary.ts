@@ -1,9 +1,9 @@
+import { once } from 'es-toolkit';
 import * as ruleSets from '../rules';
 import { getWordSet, listAllWords, splitWords } from '../words';
 import { aliases } from '../words/grammar';
-import { createLazyValue } from './createLazyValue';
 
-export const getAliasExpansions = createLazyValue(
+export const getAliasExpansions = once(
   () =>
     new Map(
       Object.entries(aliases).flatMap(([expansion, list]) =>
@@ -13,8 +13,8 @@ export const getAliasExpansions = createLazyValue(
 );
 
 /** Every word that a list or a rule names. A disguise is only ever resolved to one of these. */
-export const getVocabulary = createLazyValue<ReadonlySet<string>>(
-  () =>
+export const getVocabulary = once(
+  (): ReadonlySet<string> =>
     new Set([
       ...listAllWords(),
       ...getAliasExpansions().keys(),
@@ -46,7 +46,7 @@ function isSubsequence(word: string, token: string): boolean {
   return matchedCount === word.length;
 }
 
-const getWordsBySkeleton = createLazyValue(() => groupWords(getVocabulary(), getSkeleton));
+const getWordsBySkeleton = once(() => groupWords(getVocabulary(), getSkeleton));
 
 /** Finds the word that `token` stretches. Letters may be added, never lost: "but" is not "butt". */
 export function findStretchedWord(token: string): string | undefined {
@@ -68,7 +68,7 @@ function listTranspositions(word: string): string[] {
   return transpositions;
 }
 
-const getWordsByTransposition = createLazyValue(
+const getWordsByTransposition = once(
   () =>
     new Map(
       [...getWordSet('offensive'), ...getWordSet('groupNoun')].flatMap((word) =>
@@ -86,9 +86,7 @@ function getCensorKey(word: string): string {
   return `${word.charAt(0)}${word.length}`;
 }
 
-const getWordsByCensorKey = createLazyValue(() =>
-  groupWords(getWordSet('offensive'), getCensorKey),
-);
+const getWordsByCensorKey = once(() => groupWords(getWordSet('offensive'), getCensorKey));
 
 /** Finds the offensive word that `token` spells with `*` or `#` for some letters. */
 export function findCensoredWord(token: string): string | undefined {

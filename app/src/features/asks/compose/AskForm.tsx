@@ -1,4 +1,4 @@
-import { limits, questionField } from '@pov/contract';
+import { durations, limits, questionField } from '@pov/contract';
 import { capitalize } from 'es-toolkit';
 import { useAtomValue, useStore } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
@@ -118,7 +118,11 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
           characterLimit={limits.questionLength}
           error={isSubmitted ? questionError : null}
         />
-        <DurationField value={duration} onChange={(value) => updateDraft({ duration: value })} />
+        <DurationField
+          durations={durations}
+          value={duration}
+          onChange={(value) => updateDraft({ duration: value })}
+        />
         <Column>
           <AudienceField value={{ audience, circleId }} onChange={updateDraft} />
           <ErrorText message={isSubmitted ? circleError : null} />

@@ -1,4 +1,4 @@
-import { durations, type Duration } from '@pov/contract';
+import type { Duration } from '@pov/contract';
 import { ChipGroup } from '../../../ui/Chip';
 
 const spokenLabels: Record<Duration, string> = {
@@ -11,12 +11,20 @@ const spokenLabels: Record<Duration, string> = {
   open: 'Open, with no end',
 };
 
-const options = durations.map((value) => ({
-  value,
-  label: value === 'open' ? 'Open' : value,
-  spokenLabel: spokenLabels[value],
-}));
+interface DurationFieldProps<Value extends Duration> {
+  durations: readonly Value[];
+  value: Value;
+  onChange: (duration: Value) => void;
+}
 
-export function DurationField(props: { value: Duration; onChange: (duration: Duration) => void }) {
+export function DurationField<Value extends Duration>({
+  durations,
+  ...props
+}: DurationFieldProps<Value>) {
+  const options = durations.map((value) => ({
+    value,
+    label: value === 'open' ? 'Open' : value,
+    spokenLabel: spokenLabels[value],
+  }));
   return <ChipGroup label="Open for" options={options} {...props} />;
 }

@@ -14,7 +14,7 @@ interface PostingProgressProps {
   onWithdrawn: () => void;
 }
 
-/** Follows a queued ask, and gives way to its detail screen once it is posted. */
+/** Shows a queued ask's status, and is replaced by its detail screen once it is posted. */
 export function PostingProgress({ askId, onWithdrawn }: PostingProgressProps) {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();

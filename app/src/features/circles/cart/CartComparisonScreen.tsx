@@ -1,4 +1,4 @@
-import { limits, questionField, type CartItem, type Duration } from '@pov/contract';
+import { durations, limits, questionField, type CartItem, type Duration } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
@@ -90,7 +90,7 @@ function Comparison({ itemA, itemB }: { itemA: CartItem; itemB: CartItem }) {
           characterLimit={limits.questionLength}
           error={questionError}
         />
-        <DurationField value={duration} onChange={setDuration} />
+        <DurationField durations={durations} value={duration} onChange={setDuration} />
         <Text variant="caption" color="muted">
           Only this circle can vote. Cart photos never leave it.
         </Text>

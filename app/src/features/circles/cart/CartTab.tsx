@@ -25,7 +25,7 @@ export function CartTab({ circleId }: { circleId: string }) {
   const selectedIds = tappedIds.filter((id) => approvedIds.includes(id));
   const addItem = () => openScreen({ name: 'newCartItem', circleId });
 
-  /** A third item replaces B, so that one favourite can be held against each of the others. */
+  /** A third item replaces B, so that A can be compared with each of the others. */
   function toggleItem(itemId: string): void {
     setTappedIds(
       selectedIds.includes(itemId)

@@ -21,7 +21,8 @@ import { TextField } from '../../../ui/TextField';
 import { createStyles, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { PhotoFrame } from '../../photos/PhotoFrame';
-import { usePickPhoto } from '../../photos/usePickPhoto';
+import { toDataUri } from '../../photos/toDataUri';
+import { usePickAndBlurPhoto } from '../../photos/usePickAndBlurPhoto';
 
 interface PickedPhoto {
   /** The id of the cart item, which also identifies a repeat of the upload. */
@@ -44,7 +45,7 @@ export function NewCartItemScreen({ circleId }: { circleId: string }) {
   const [{ photo, note }, setDraft] = useAtom(itemDraftAtom);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const noteError = getValidationMessage(cartNoteField, note);
-  const pickPhoto = usePickPhoto((base64) =>
+  const pickPhoto = usePickAndBlurPhoto((base64) =>
     setDraft((draft) => ({ ...draft, photo: { id: createId(), base64 } })),
   );
 
@@ -80,7 +81,7 @@ export function NewCartItemScreen({ circleId }: { circleId: string }) {
       <ScrollBody>
         {photo ? (
           <>
-            <PhotoFrame uri={`data:image/jpeg;base64,${photo.base64}`} style={styles.photo} />
+            <PhotoFrame uri={toDataUri(photo.base64)} style={styles.photo} />
             <Button label="Change photo" variant="plain" isCompact onPress={pickPhoto} />
           </>
         ) : (

@@ -16,12 +16,12 @@ import { useDevice } from '../../../device/DeviceContext';
 import { useNavigation } from '../../../navigation/navigation';
 import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
-import { ChipGroup } from '../../../ui/Chip';
 import { ErrorText } from '../../../ui/ErrorText';
 import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { IconButton } from '../../../ui/IconButton';
 import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { TextField } from '../../../ui/TextField';
+import { DurationField } from '../../asks/compose/DurationField';
 
 interface PollDraft {
   question: string;
@@ -31,8 +31,6 @@ interface PollDraft {
 
 /** Outlives the screen, so that closing it loses nothing. */
 const pollDraftAtom = atomWithReset<PollDraft>({ question: '', options: ['', ''], duration: '1d' });
-
-const durationOptions = pollDurations.map((value) => ({ value, label: value }));
 
 export function NewPollScreen({ circleId }: { circleId: string }) {
   const { goBack } = useNavigation();
@@ -114,9 +112,8 @@ export function NewPollScreen({ circleId }: { circleId: string }) {
             onPress={() => updateOptions((all) => [...all, ''])}
           />
         )}
-        <ChipGroup
-          label="Open for"
-          options={durationOptions}
+        <DurationField
+          durations={pollDurations}
           value={duration}
           onChange={(value) => setDraft({ ...draft, duration: value })}
         />

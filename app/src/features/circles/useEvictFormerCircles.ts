@@ -1,13 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApiQuery } from '../../api/queries';
-import { usePersistedChatState } from '../chat/chatState';
-import { useMessageSender } from '../chat/useMessageSender';
 
-/** Sends queued messages, and evicts what is cached of circles that the user is no longer in. Mounted once. */
-export function useCircleSync(): void {
-  usePersistedChatState();
-  useMessageSender();
+/** Evicts the cached queries of circles that the user is no longer in. Mounted once. */
+export function useEvictFormerCircles(): void {
   const queryClient = useQueryClient();
   const circles = useApiQuery('listCircles', undefined).data?.items;
 

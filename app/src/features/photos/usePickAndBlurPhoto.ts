@@ -11,7 +11,7 @@ import { usePhotoPicker } from './usePhotoPicker';
  * Returns the function that offers the camera and the library, and then the blur editor.
  * `onPicked` gets the base64 JPEG to upload.
  */
-export function usePickPhoto(onPicked: (base64: string) => void): () => void {
+export function usePickAndBlurPhoto(onPicked: (base64: string) => void): () => void {
   const { loadSkia } = useDevice();
   const showToast = useShowToast();
   const openBlurEditor = useOpenBlurEditor();
