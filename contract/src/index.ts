@@ -2,6 +2,7 @@ export * from './ApiError';
 export * from './core/endpoint';
 export * from './core/fields';
 export * from './createApiClient';
+export * from './describeSignInError';
 export * from './features/accounts';
 export * from './features/asks';
 export * from './features/blocks';

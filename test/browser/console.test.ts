@@ -1,6 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createReportTarget, sendReport } from '../support/reportTargets';
-import { listAccessibilityViolations, pressButton, waitForText } from './support/actions';
+import {
+  fillField,
+  listAccessibilityViolations,
+  pressButton,
+  waitForText,
+} from './support/actions';
 import { pressShortcutOf, signInToConsole, waitForCurrentItem } from './support/console';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -40,6 +45,17 @@ test('a member who signs in is told that they are no moderator', async () => {
   await waitForText(page, "This account isn't a moderator.");
   await expectNoViolations(page);
 });
+
+test.each(['/console', '/delete-account'])(
+  'with the server unreachable, sign-in at %s says so',
+  async (path) => {
+    const page = await openPage(path);
+    await page.route('**/api/**', (route) => route.abort());
+    await fillField(page, 'Phone number or email', owner.contact);
+    await pressButton(page, 'Send me a code');
+    expect(await page.getByRole('alert').innerText()).toBe("Can't sign in right now");
+  },
+);
 
 test('a moderator clears the queue by keyboard, with the next photo preloaded', async () => {
   const [first, second] = [await createPendingAsk('First?'), await createPendingAsk('Second?')];
@@ -107,6 +123,31 @@ test("a member's flag, the word check and a web report all show, with markup as 
   await waitForText(reports, 'Web page');
   await waitForCurrentItem(page, markup);
   expect(await page.locator('img, b').count()).toBe(0);
+});
+
+test('"Remove" upholds a reported message', async () => {
+  const target = await createReportTarget(world, 'message');
+  await sendReport(target.viewer, target);
+  const page = await openConsole();
+
+  await pressShortcutOf(page, 'Remove');
+  await pressShortcutOf(page, 'Spam or a scam');
+
+  await expect
+    .poll(() => world.query('select state from reports where target_id = $1', [target.id]))
+    .toEqual([{ state: 'actioned' }]);
+  expect((await target.author.api.listMessages({ circleId: target.circleId })).items).toEqual([]);
+});
+
+test('"Suspend" on a pending photo suspends its owner', async () => {
+  const uploader = await world.createUser();
+  await world.createAsk(uploader, { verdict: 'unsure' });
+  const page = await openConsole();
+
+  await pressShortcutOf(page, 'Suspend');
+  await pressShortcutOf(page, 'Spam or a scam');
+
+  await expect.poll(async () => (await uploader.api.getMe()).status).toBe('suspended');
 });
 
 test("the open item shows a colleague's claim and decision, and stays until the moderator moves on", async () => {

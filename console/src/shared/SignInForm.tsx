@@ -1,8 +1,8 @@
-import type { Output } from '@pov/contract';
+import { describeSignInError, type Output } from '@pov/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { describeError, signedOutApi } from './api';
+import { signedOutApi } from './api';
 import { TextField } from './TextField';
 
 export type WebSession = Output<'verifySignInCode'>;
@@ -33,7 +33,7 @@ function CodeForm({ contact, onVerified, onBack }: CodeFormProps) {
         autoComplete="one-time-code"
         autoFocus
         value={code}
-        error={verification.error && describeError(verification.error)}
+        error={describeSignInError(verification.error)}
         onChange={(event) => setCode(event.target.value)}
       />
       <button className="button primary" disabled={verification.isPending}>
@@ -76,7 +76,7 @@ export function SignInForm({ onSignedIn }: SignInFormProps) {
         autoComplete="username"
         autoCapitalize="none"
         value={contact}
-        error={error && describeError(error)}
+        error={describeSignInError(error)}
         onChange={(event) => setContact(event.target.value)}
       />
       <button className="button primary" disabled={codeRequest.isPending}>

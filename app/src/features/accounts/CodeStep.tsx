@@ -1,4 +1,4 @@
-import { limits, signInCodeField } from '@pov/contract';
+import { describeSignInError, limits, signInCodeField } from '@pov/contract';
 import { useState } from 'react';
 import { useApiMutation } from '../../api/queries';
 import { useSession } from '../../api/session';
@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { useBackButton } from '../../ui/useBackButton';
-import { describeSignInError } from './describeSignInError';
 import { useRequestCode } from './useRequestCode';
 
 interface CodeStepProps {

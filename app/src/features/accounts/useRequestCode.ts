@@ -1,6 +1,6 @@
+import { describeSignInError } from '@pov/contract';
 import { useApiMutation } from '../../api/queries';
 import { useDevice } from '../../device/DeviceContext';
-import { describeSignInError } from './describeSignInError';
 
 export function useRequestCode(contact: string, onSuccess: () => void) {
   const { createId, getCountry } = useDevice();
