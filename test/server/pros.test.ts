@@ -52,9 +52,16 @@ beforeEach(async () => {
 describe('choosing a Pro', () => {
   test('friends come first, then the most accurate', async () => {
     const friend = await createPro(world, { correctCalls: 61 });
-    await createPro(world, { correctCalls: 95 });
+    const mostAccurate = await createPro(world, { correctCalls: 95 });
     await world.insertFriendship(asker, friend);
-    expect((await listPros()).map(({ accuracyPercent }) => accuracyPercent)).toEqual([61, 95, 80]);
+    expect((await listPros()).map(({ id }) => id)).toEqual([friend.id, mostAccurate.id, pro.id]);
+  });
+
+  test('a Pro is listed with their public profile alone', async () => {
+    const { id, displayName, username, city } = pro;
+    expect(await listPros()).toEqual([
+      { id, displayName, username, city, isPro: true, isFriend: false },
+    ]);
   });
 
   test("only the ask's owner gets the list", async () => {

@@ -23,11 +23,7 @@ export const proNoteField = createTextField({
   isMultiline: true,
 }).required('Add a note that says why.');
 
-const proOptionSchema = profileSchema.shape({
-  /** Rounded down. */
-  accuracyPercent: integerField.nullable(),
-  isFriend: booleanField,
-});
+const proOptionSchema = profileSchema.shape({ isFriend: booleanField });
 export type ProOption = InferType<typeof proOptionSchema>;
 
 const proRequestSchema = object({

@@ -48,14 +48,6 @@ function ProOptionRow({ pro, isSelected, onPress }: ProOptionRowProps) {
           {pro.isFriend ? `Friend · ${pro.city}` : pro.city}
         </Text>
       </Column>
-      {pro.accuracyPercent !== null && (
-        <Column style={styles.accuracy}>
-          <Text variant="heading">{pro.accuracyPercent}%</Text>
-          <Text variant="tiny" color="muted">
-            accuracy
-          </Text>
-        </Column>
-      )}
       <Icon source={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'muted'} />
     </TouchableRow>
   );
@@ -134,5 +126,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
-  accuracy: { alignItems: 'flex-end' },
 }));

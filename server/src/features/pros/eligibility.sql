@@ -36,8 +36,7 @@ begin
   end if;
 
   return query
-    select get_profile(id)::jsonb
-      || jsonb_build_object('isFriend', is_friend, 'accuracyPercent', accuracy_percent)
+    select get_profile(id)::jsonb || jsonb_build_object('isFriend', is_friend)
     from (
       select
         pro.id,
