@@ -21,8 +21,8 @@ export function useRequestPushPermission(): () => Promise<PermissionStatus> {
   }, [permissions, storage, setPermission]);
 }
 
-/** Shows the system's prompt once per phone. It is mounted with the user's own ask. */
-export function useFirstPushPermissionRequest(): void {
+/** Shows the system's prompt once per phone, as soon as `isEnabled`. */
+export function useFirstPushPermissionRequest(isEnabled = true): void {
   const { storage } = useDevice();
   const requestPermission = useRequestPushPermission();
   useEffect(() => {
@@ -30,6 +30,6 @@ export function useFirstPushPermissionRequest(): void {
       if ((await storage.getItem(requestedKey)) === null) await requestPermission();
     }
     // The app works without the permission, and Settings offers it again.
-    requestOnce().catch(noop);
-  }, [storage, requestPermission]);
+    if (isEnabled) requestOnce().catch(noop);
+  }, [isEnabled, storage, requestPermission]);
 }

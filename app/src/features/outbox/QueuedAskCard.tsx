@@ -34,7 +34,7 @@ export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCard
   return (
     <Card gap="md" role="article" aria-label={ask.question}>
       <EntryStatus entry={entry} />
-      {!entry.failure && <UploadProgress askId={ask.id} />}
+      {!entry.failure && !ask.cartPhotos && <UploadProgress askId={ask.id} />}
       <Text variant="heading">{ask.question}</Text>
       <QueuedPhotos ask={ask} height={photoHeight} />
       {entry.failure && (
@@ -46,7 +46,8 @@ export function QueuedAskCard({ ask, entry, photoHeight, onEdit }: QueuedAskCard
       )}
       <ButtonRow>
         <Button isCompact variant="secondary" label="Discard" onPress={confirmDiscard} />
-        {entry.failure && (
+        {/* A draft can be posted to any audience, and a cart photo must stay in its circle. */}
+        {entry.failure && !ask.cartPhotos && (
           <Button isCompact variant="secondary" label="Edit" onPress={() => editAsk(ask)} />
         )}
         {entry.status === 'waiting' && (

@@ -3,7 +3,7 @@ import { layoutStyles, Row } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 import { getPhotoBadge } from '../photos/getPhotoBadge';
 import { PhotoFrame } from '../photos/PhotoFrame';
-import { useOpenPhotos } from '../photos/ServerPhoto';
+import { ServerPhoto, useOpenPhotos } from '../photos/ServerPhoto';
 import { listItemFileNames, type QueuedAsk } from './outboxItems';
 import { useOutbox } from './useOutbox';
 
@@ -11,25 +11,31 @@ export function QueuedPhotos({ ask, height }: { ask: QueuedAsk; height: number }
   const { directory } = useOutbox();
   const openPhotos = useOpenPhotos();
   const fileNames = listItemFileNames(ask);
-  const { data: uris } = useQuery({
+  const { data: fileUris } = useQuery({
     queryKey: ['queuedPhotos', { fileNames }],
     queryFn: () => Promise.all(fileNames.map((name) => directory.getFileUri(name))),
     staleTime: 'static',
     gcTime: 0,
   });
+  const uris = ask.cartPhotos?.map(({ photoUrl }) => photoUrl) ?? fileUris;
+  const photos = ask.cartPhotos ?? ask.photos;
 
   return (
     <Row gap="sm">
-      {fileNames.map((fileName, index) => {
-        const badge = getPhotoBadge(index, fileNames.length);
+      {photos.map((photo, index) => {
+        const badge = getPhotoBadge(index, photos.length);
         return (
           <Touchable
-            key={fileName}
+            key={index}
             label={badge ? `Open photo ${badge}` : 'Open photo'}
             onPress={() => uris && openPhotos(uris, index)}
             style={layoutStyles.fill}
           >
-            <PhotoFrame uri={uris?.[index]} badge={badge} style={{ height }} />
+            {'photoUrl' in photo ? (
+              <ServerPhoto photoUrl={photo.photoUrl} badge={badge} style={{ height }} />
+            ) : (
+              <PhotoFrame uri={uris?.[index]} badge={badge} style={{ height }} />
+            )}
           </Touchable>
         );
       })}

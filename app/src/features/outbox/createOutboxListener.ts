@@ -6,7 +6,7 @@ import { truncateText } from '../../ui/truncateText';
 import { storeAsk, storeTally, storeVote } from '../asks/askCache';
 import type { OutboxListener } from './openOutbox';
 import type { OutboxItem } from './outboxItems';
-import { uploadProgressAtom } from './useOutbox';
+import { hasCastVoteAtom, uploadProgressAtom } from './useOutbox';
 
 const maxQuoteLength = 40;
 
@@ -24,6 +24,7 @@ export function createOutboxListener(
     async onVoteCast({ vote, split }) {
       storeTally(queryClient, split);
       storeVote(queryClient, vote);
+      atomStore.set(hasCastVoteAtom, true);
       void invalidateResource(queryClient, 'me');
       void invalidateResource(queryClient, 'points');
       // Otherwise a restart could find the vote in neither the queue nor the cache.

@@ -1,7 +1,8 @@
 import { durationMinutes, type Audience, type Choice, type Duration } from '@pov/contract';
 import type { MutationKey, MutationState } from '@tanstack/react-query';
 
-// These types are stored on phones. Changing one needs a migration in `outboxFormat`.
+// These types are stored on phones. Any change but a new optional field needs a migration in
+// `outboxFormat`.
 
 interface QueuedItem {
   /** Minted on the phone, so that a repeat gets the first answer. */
@@ -26,9 +27,17 @@ export interface QueuedPhoto {
   uploadedId?: string;
 }
 
+/** A cart item's photo, which the server already has. */
+interface CartPhoto {
+  photoId: string;
+  photoUrl: string;
+}
+
 export interface QueuedAsk extends QueuedItem {
   kind: 'ask';
+  /** Empty if the ask has `cartPhotos`. */
   photos: QueuedPhoto[];
+  cartPhotos?: CartPhoto[];
   duration: Duration;
   audience: Audience;
   circleId: string | null;

@@ -35,7 +35,8 @@ async function uploadMissingPhotos(
 
 async function uploadAndCreateAsk(ask: QueuedAsk, options: SendAskOptions): Promise<Ask> {
   const { id, question, duration, audience, circleId } = ask;
-  const [photoAId = '', photoBId] = await uploadMissingPhotos(ask, options);
+  const [photoAId = '', photoBId] =
+    ask.cartPhotos?.map(({ photoId }) => photoId) ?? (await uploadMissingPhotos(ask, options));
   return options.api.createAsk({ id, question, duration, audience, circleId, photoAId, photoBId });
 }
 
@@ -56,6 +57,8 @@ export async function sendAsk(ask: QueuedAsk, options: SendAskOptions): Promise<
     return await uploadAndCreateAsk(ask, options);
   } catch (error) {
     if (!hasErrorCode(error, 'photo_not_found')) throw error;
+    if (ask.cartPhotos)
+      throw new OutboxFailure('photo_not_found', 'One of its photos has left the cart.');
     // The server purges an upload that stays unused for long.
     for (const photo of ask.photos) photo.uploadedId = undefined;
     return uploadAndCreateAsk(ask, options);

@@ -28,7 +28,9 @@ export function useDiscardQueuedAsk(ask: QueuedAsk): () => void {
   return () =>
     showConfirmation({
       title: 'Discard this ask?',
-      message: 'Its photos and question are deleted from this app.',
+      message: ask.cartPhotos
+        ? 'Its question is deleted. The cart stays as it is.'
+        : 'Its photos and question are deleted from this app.',
       confirmLabel: 'Discard ask',
       isDestructive: true,
       onConfirm: () => discarding.mutate(),

@@ -15,6 +15,9 @@ export const [OutboxContext, useOutbox] = createRequiredContext<Outbox>('OutboxC
 /** The uploaded fraction of each queued ask's photos, by ask id. */
 export const uploadProgressAtom = atom<Record<string, number>>({});
 
+/** True once the server has counted a vote since the launch. */
+export const hasCastVoteAtom = atom(false);
+
 export function useOutboxEntries(): OutboxEntry[] {
   return useMutationState({ filters: { mutationKey: outboxKey }, select: toOutboxEntry });
 }

@@ -21,6 +21,8 @@ export function PostingProgress({ askId, onWithdrawn }: PostingProgressProps) {
   const { goBack, replaceScreen } = useNavigation();
   const entry = useOutboxEntry('ask', askId);
   const hasLeftOutbox = entry === undefined;
+  // The card's own button is then the main action, and must fit on a small screen.
+  const hasFailed = Boolean(entry?.failure);
 
   const showOutcome = useEffectEvent(() => {
     const isPosted = queryClient.getQueryData(buildQueryKey('getAsk', { askId })) !== undefined;
@@ -32,12 +34,18 @@ export function PostingProgress({ askId, onWithdrawn }: PostingProgressProps) {
   }, [hasLeftOutbox, isFocused]);
 
   return (
-    <Screen kind="modal" title="Posting your ask" footer={<Button label="Done" onPress={goBack} />}>
+    <Screen
+      kind="modal"
+      title="Posting your ask"
+      footer={
+        <Button label="Done" variant={hasFailed ? 'secondary' : 'primary'} onPress={goBack} />
+      }
+    >
       <ScrollBody>
         {entry?.item.kind === 'ask' && (
-          <QueuedAskCard ask={entry.item} entry={entry} photoHeight={280} />
+          <QueuedAskCard ask={entry.item} entry={entry} photoHeight={hasFailed ? 160 : 280} />
         )}
-        {!entry?.failure && (
+        {!hasFailed && (
           <Text variant="caption" color="muted" isCentered>
             Your ask is saved on this phone, so you can leave this screen. Its clock starts when it
             goes live.

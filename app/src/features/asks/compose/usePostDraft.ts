@@ -2,7 +2,7 @@ import type { Audience } from '@pov/contract';
 import { useMutation } from '@tanstack/react-query';
 import { noop, pick } from 'es-toolkit';
 import { useDevice } from '../../../device/DeviceContext';
-import { saveFailureMessage } from '../../outbox/openOutbox';
+import { enqueueAsk } from '../../outbox/enqueueAsk';
 import { getPhotoFileName, type QueuedAsk } from '../../outbox/outboxItems';
 import { useOutbox } from '../../outbox/useOutbox';
 import type { EditablePhoto } from '../../photos/blurSpots';
@@ -34,13 +34,7 @@ export function usePostDraft(onQueued: (askId: string) => void) {
     const files = await renderFiles(draft.photos);
     const photos = draft.photos.map((photo) => pick(photo, ['id', 'width', 'height']));
     const ask: QueuedAsk = { ...draft, kind: 'ask', photos, queuedAtMs: Date.now() };
-    try {
-      for (const { name, base64 } of files) await outbox.directory.writeFile(name, base64);
-      await outbox.enqueueItem(ask);
-    } catch (cause) {
-      await outbox.removeItem(ask).catch(noop);
-      throw new Error(saveFailureMessage, { cause });
-    }
+    await enqueueAsk(outbox, ask, files);
     onQueued(ask.id);
     // A draft that outlives this keeps the ask's id, so it cannot be posted twice.
     await updateDraft(emptyDraft).catch(noop);

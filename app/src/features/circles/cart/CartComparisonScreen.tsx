@@ -1,22 +1,24 @@
 import { durations, limits, questionField, type CartItem, type Duration } from '@pov/contract';
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useApiMutation, useApiQuery } from '../../../api/queries';
+import { useApiQuery } from '../../../api/queries';
 import { useDevice } from '../../../device/DeviceContext';
-import { useNavigation } from '../../../navigation/navigation';
 import type { RouteParams } from '../../../navigation/routes';
 import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
+import { ErrorText } from '../../../ui/ErrorText';
 import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { Column, Row } from '../../../ui/layout';
 import { EmptyState, QueryView } from '../../../ui/states';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { Touchable } from '../../../ui/Touchable';
-import { storeAsk } from '../../asks/askCache';
 import { DurationField } from '../../asks/compose/DurationField';
+import { PostingProgress } from '../../asks/compose/PostingProgress';
+import { enqueueAsk } from '../../outbox/enqueueAsk';
+import { useOutbox } from '../../outbox/useOutbox';
 import { ServerPhoto, useOpenPhotos } from '../../photos/ServerPhoto';
 import { CartItemCaption } from './CartItemCaption';
 import { comparisonLabels } from './describeCartItem';
@@ -47,37 +49,49 @@ function SideBySide({ items }: { items: CartItem[] }) {
   );
 }
 
-function Comparison({ itemA, itemB }: { itemA: CartItem; itemB: CartItem }) {
-  const queryClient = useQueryClient();
-  const { replaceScreen } = useNavigation();
+interface ComparisonProps {
+  itemA: CartItem;
+  itemB: CartItem;
+  onQueued: (askId: string) => void;
+}
+
+function Comparison({ itemA, itemB, onQueued }: ComparisonProps) {
+  const outbox = useOutbox();
   const [id] = useState(useDevice().createId);
   const [question, setQuestion] = useState('A or B?');
   const [duration, setDuration] = useState<Duration>('1d');
   const questionError = getValidationMessage(questionField, question);
-  const posting = useApiMutation('createAsk', {
-    invalidates: ['circleAsks', 'ownAsks'],
-    onSuccess: (ask) => storeAsk(queryClient, ask),
+  const posting = useMutation({
+    mutationFn: () =>
+      enqueueAsk(outbox, {
+        kind: 'ask',
+        id,
+        question,
+        duration,
+        audience: 'circle',
+        circleId: itemA.circleId,
+        photos: [],
+        cartPhotos: [itemA, itemB].map(({ photoId, photoUrl }) => ({ photoId, photoUrl })),
+        queuedAtMs: Date.now(),
+      }),
+    meta: { showsOwnError: true },
+    onSuccess: () => onQueued(id),
   });
-
-  function postAsk(): void {
-    const photoIds = { photoAId: itemA.photoId, photoBId: itemB.photoId };
-    posting.mutate(
-      { id, question, duration, audience: 'circle', circleId: itemA.circleId, ...photoIds },
-      { onSuccess: () => replaceScreen({ name: 'ask', askId: id }) },
-    );
-  }
 
   return (
     <Screen
       kind="modal"
       title={title}
       footer={
-        <Button
-          label="Post ask"
-          disabled={questionError !== null}
-          isBusy={posting.isPending}
-          onPress={postAsk}
-        />
+        <>
+          <ErrorText message={posting.error?.message} />
+          <Button
+            label="Post ask"
+            disabled={questionError !== null}
+            isBusy={posting.isPending}
+            onPress={() => posting.mutate()}
+          />
+        </>
       }
     >
       <ScrollBody>
@@ -101,8 +115,12 @@ function Comparison({ itemA, itemB }: { itemA: CartItem; itemB: CartItem }) {
 
 export function CartComparisonScreen({ circleId, itemIds }: RouteParams['cartComparison']) {
   const query = useApiQuery('listCartItems', { circleId });
+  const [queuedAskId, setQueuedAskId] = useState<string | null>(null);
+  if (queuedAskId)
+    return <PostingProgress askId={queuedAskId} onWithdrawn={() => setQueuedAskId(null)} />;
+
   const [itemA, itemB] = itemIds.map((itemId) => query.data?.items.find(({ id }) => id === itemId));
-  if (itemA && itemB) return <Comparison itemA={itemA} itemB={itemB} />;
+  if (itemA && itemB) return <Comparison itemA={itemA} itemB={itemB} onQueued={setQueuedAskId} />;
   return (
     <Screen kind="modal" title={title}>
       <ScrollBody>
