@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDevice } from '../device/DeviceContext';
 import { createRequiredContext } from '../state/createRequiredContext';
+import { useSheet } from '../ui/Sheet';
 import { useNavigation } from './navigation';
 import { parseLink, type AppLink, type SignInLink } from './parseLink';
 import type { Route } from './routes';
@@ -47,8 +48,12 @@ export function useSignInLink(): SignInLink | null {
 export function useOpenPendingLink(): void {
   const { route, clearLinks } = usePendingLinks();
   const { openScreen } = useNavigation();
+  const { closeSheet } = useSheet();
   useEffect(() => {
-    if (route) openScreen(route);
+    if (route) {
+      closeSheet();
+      openScreen(route);
+    }
     clearLinks();
-  }, [route, openScreen, clearLinks]);
+  }, [route, closeSheet, openScreen, clearLinks]);
 }

@@ -6,7 +6,7 @@ import { useAccountStorage } from '../../api/storage/AccountStorageContext';
 import { useDevice } from '../../device/DeviceContext';
 import { useShowConfirmation } from '../../ui/dialogs';
 import { draftAtom, hasContent } from '../asks/compose/draft';
-import { unsentMessageCountAtom } from '../chat/chatState';
+import { messageDraftCountAtom, unsentMessageCountAtom } from '../chat/chatState';
 import type { OutboxEntry } from '../outbox/outboxItems';
 import { useOutbox } from '../outbox/useOutbox';
 
@@ -28,12 +28,14 @@ export function useEraseDataAndSignOut(): (notice?: string) => Promise<void> {
 /** "your ask “Too loud?”", "2 votes", "your draft". */
 function listUnsentWork(entries: OutboxEntry[], atomStore: ReturnType<typeof useStore>): string[] {
   const messageCount = atomStore.get(unsentMessageCountAtom);
+  const messageDraftCount = atomStore.get(messageDraftCountAtom);
   const asks = entries.filter(({ item }) => item.kind === 'ask');
   const voteCount = entries.filter(({ item, failure }) => item.kind === 'vote' && !failure).length;
   return compact([
     ...asks.map(({ item }) => `your ask “${item.question}”`),
     voteCount > 0 && formatCount(voteCount, 'vote'),
     messageCount > 0 && formatCount(messageCount, 'message'),
+    messageDraftCount > 0 && formatCount(messageDraftCount, 'chat draft'),
     hasContent(atomStore.get(draftAtom)) && 'your draft',
   ]);
 }

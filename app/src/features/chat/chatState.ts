@@ -31,6 +31,10 @@ export const isSocketDownAtom = atom(false);
 
 export const unsentMessageCountAtom = atom((get) => get(unsentMessagesAtom).length);
 
+export const messageDraftCountAtom = atom(
+  (get) => Object.values(get(messageDraftsAtom)).filter(({ body }) => body.trim() !== '').length,
+);
+
 const draftsFormat: DocumentFormat = { name: 'messageDrafts', migrations: [] };
 const unsentFormat: DocumentFormat = { name: 'unsentMessages', migrations: [] };
 

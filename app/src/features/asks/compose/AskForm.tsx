@@ -47,11 +47,13 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
       .catch(() => showToast("Couldn't save your draft on this phone."));
   }
 
-  const selectCircle = useEffectEvent((id: string) =>
-    updateDraft({ audience: 'circle', circleId: id }),
-  );
+  function selectCircle(id: string): void {
+    updateDraft({ audience: 'circle', circleId: id });
+  }
+
+  const selectInitialCircle = useEffectEvent(selectCircle);
   useEffect(() => {
-    if (initialCircleId) selectCircle(initialCircleId);
+    if (initialCircleId) selectInitialCircle(initialCircleId);
   }, [initialCircleId]);
 
   function postAsk(): void {
@@ -69,6 +71,7 @@ export function AskForm({ initialCircleId, onQueued }: AskFormProps) {
       onConfirm() {
         setIsSubmitted(false);
         updateDraft(emptyDraft);
+        if (initialCircleId) selectCircle(initialCircleId);
       },
     });
   }

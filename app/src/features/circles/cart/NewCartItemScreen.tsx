@@ -1,8 +1,8 @@
 import { cartNoteField, limits } from '@pov/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { toByteArray } from 'base64-js';
-import { useAtom } from 'jotai';
-import { atomWithReset, RESET } from 'jotai/utils';
+import { memoize } from 'es-toolkit';
+import { atom, useAtom, type PrimitiveAtom } from 'jotai';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useApi } from '../../../api/ApiContext';
@@ -30,11 +30,17 @@ interface PickedPhoto {
   base64: string;
 }
 
-/** Outlives the screen, so that closing it loses nothing. */
-const itemDraftAtom = atomWithReset<{ photo: PickedPhoto | null; note: string }>({
-  photo: null,
-  note: '',
-});
+interface ItemDraft {
+  photo: PickedPhoto | null;
+  note: string;
+}
+
+const emptyDraft: ItemDraft = { photo: null, note: '' };
+
+/** One atom per circle. It outlives the screen, so that closing it loses nothing. */
+const getItemDraftAtom = memoize<(circleId: string) => PrimitiveAtom<ItemDraft>>(() =>
+  atom(emptyDraft),
+);
 
 export function NewCartItemScreen({ circleId }: { circleId: string }) {
   const styles = useStyles();
@@ -42,7 +48,7 @@ export function NewCartItemScreen({ circleId }: { circleId: string }) {
   const queryClient = useQueryClient();
   const { createId } = useDevice();
   const { goBack } = useNavigation();
-  const [{ photo, note }, setDraft] = useAtom(itemDraftAtom);
+  const [{ photo, note }, setDraft] = useAtom(getItemDraftAtom(circleId));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const noteError = getValidationMessage(cartNoteField, note);
   const pickPhoto = usePickAndBlurPhoto((base64) =>
@@ -57,7 +63,7 @@ export function NewCartItemScreen({ circleId }: { circleId: string }) {
     meta: { showsOwnError: true },
     onSuccess() {
       void invalidateResource(queryClient, 'cart', circleId);
-      setDraft(RESET);
+      setDraft(emptyDraft);
     },
   });
 

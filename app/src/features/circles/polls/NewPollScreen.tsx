@@ -6,8 +6,8 @@ import {
   questionField,
   type PollDuration,
 } from '@pov/contract';
-import { useAtom } from 'jotai';
-import { atomWithReset, RESET } from 'jotai/utils';
+import { memoize } from 'es-toolkit';
+import { atom, useAtom, type PrimitiveAtom } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -29,17 +29,21 @@ interface PollDraft {
   duration: PollDuration;
 }
 
-/** Outlives the screen, so that closing it loses nothing. */
-const pollDraftAtom = atomWithReset<PollDraft>({ question: '', options: ['', ''], duration: '1d' });
+const emptyDraft: PollDraft = { question: '', options: ['', ''], duration: '1d' };
+
+/** One atom per circle. It outlives the screen, so that closing it loses nothing. */
+const getPollDraftAtom = memoize<(circleId: string) => PrimitiveAtom<PollDraft>>(() =>
+  atom(emptyDraft),
+);
 
 export function NewPollScreen({ circleId }: { circleId: string }) {
   const { goBack } = useNavigation();
   const [id] = useState(useDevice().createId);
-  const [draft, setDraft] = useAtom(pollDraftAtom);
+  const [draft, setDraft] = useAtom(getPollDraftAtom(circleId));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const creation = useApiMutation('createPoll', {
     invalidates: ['polls'],
-    onSuccess: () => setDraft(RESET),
+    onSuccess: () => setDraft(emptyDraft),
   });
   const { question, options, duration } = draft;
   const questionError = getValidationMessage(questionField, question);
