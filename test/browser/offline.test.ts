@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createCheckedPhoto, measureBlockContrasts } from '../app/support/pixels';
-import { choosePhoto, fillField, pressButton, waitForText } from './support/actions';
+import { choosePhoto, fillField, pressButton, pressTab, waitForText } from './support/actions';
 import { setUpBrowser } from './support/setUpBrowser';
 
 const { world, openPhone } = await setUpBrowser();
@@ -32,4 +32,17 @@ test('an ask blurred offline on the preview page is posted, blurred, after a res
   const getContrast = (x, y) => blocks.find((block) => block.x === x && block.y === y).contrast;
   expect(getContrast(180, 236)).toBeLessThan(16);
   expect(getContrast(180, 300)).toBeGreaterThan(200);
+});
+
+test('a restarted feed opens on its new first card, despite scroll anchoring', async () => {
+  const [owner, user] = await world.createUsers(2);
+  for (const question of ['Third?', 'Second?']) await world.createAsk(owner, { question });
+  const page = await openPhone(user);
+  const getCardTop = async (name) => (await page.getByRole('article', { name }).boundingBox()).y;
+  const listTop = await getCardTop('Second?');
+  await world.createAsk(owner, { question: 'First?' });
+
+  await pressTab(page, 'Feed');
+
+  expect(await getCardTop('First?')).toBe(listTop);
 });

@@ -8,7 +8,10 @@ import { QueryPlaceholder } from './states';
 import { spacing } from './theme';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'maintainVisibleContentPosition'
+> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   empty: ReactElement | null;
   header?: ReactElement;

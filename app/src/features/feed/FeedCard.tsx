@@ -1,4 +1,5 @@
 import type { Ask } from '@pov/contract';
+import { useRecyclingState } from '@shopify/flash-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
@@ -18,12 +19,14 @@ function GoneAskNotice({ askId }: { askId: string }) {
 export const FeedCard = memo(function FeedCard({ listedAsk }: { listedAsk: Ask }) {
   const { openScreen } = useNavigation();
   const ask = useListedAsk(listedAsk);
+  // Recycling must not reset `height`: no layout event follows if the next card is equally tall.
   const [height, setHeight] = useState(0);
+  const [wasShown] = useRecyclingState(ask !== null, [listedAsk.id]);
 
   // Votes are final, so the next card must not jump under a thumb when this one goes.
   if (!ask)
     return (
-      <Card style={{ minHeight: height }}>
+      <Card style={wasShown && { minHeight: height }}>
         <GoneAskNotice key={listedAsk.id} askId={listedAsk.id} />
       </Card>
     );

@@ -13,6 +13,12 @@ import { useFeed } from './useFeed';
 import { usePrefetchPhotos } from './usePrefetchPhotos';
 import { useRefocusAfterTimeout } from './useRefocusAfterTimeout';
 
+/**
+ * A card above the viewport grows when its queued vote is confirmed, which must not move the
+ * visible vote buttons.
+ */
+const scrollAnchoring = { autoscrollToTopThreshold: 0 };
+
 /** Not wrapped in `memo`, inside which React 19.2 never updates a `useEffectEvent` callback. */
 export function FeedList({ tab }: { tab: FeedTab }) {
   const store = useStore();
@@ -20,6 +26,7 @@ export function FeedList({ tab }: { tab: FeedTab }) {
   const { openScreen } = useNavigation();
   const { query, refreshFeed } = useFeed(tab);
   const listRef = useRef<FlashListRef<Ask>>(null);
+  const firstAskId = query.data?.pages[0]?.items[0]?.id;
 
   function restartFeed(): void {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -39,6 +46,9 @@ export function FeedList({ tab }: { tab: FeedTab }) {
       ref={listRef}
       query={query}
       onRefresh={refreshFeed}
+      maintainVisibleContentPosition={scrollAnchoring}
+      // A refresh that brings a new first card changes every key, so no old card stays the anchor.
+      keyExtractor={({ id }) => `${firstAskId}:${id}`}
       getItemType={(ask) => ask.kind}
       renderItem={({ item }) => <FeedCard listedAsk={item} />}
       empty={

@@ -10,7 +10,8 @@ export function ServerPhoto({
 }: Omit<PhotoFrameProps, 'uri' | 'children'> & { photoUrl: string }) {
   const { uri, isError } = useCachedPhoto(photoUrl, 'card');
   return (
-    <PhotoFrame uri={uri} {...props}>
+    // In a recycled list cell, iOS would show the previous image until the next one is decoded.
+    <PhotoFrame key={photoUrl} uri={uri} {...props}>
       {isError && <PhotoPlaceholder />}
     </PhotoFrame>
   );
