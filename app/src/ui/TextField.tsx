@@ -7,13 +7,15 @@ import { maxTextScale, Text } from './Text';
 import { createStyles, radii, useColors } from './theme';
 import { useHasLargeText } from './useHasLargeText';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'numberOfLines' | 'rows'> {
   label: string;
   value: string;
   /** Leaves the label to screen readers, where the placeholder says the same. */
   hidesLabel?: boolean;
   /** Wraps the text and shows a counter. Typing past it is allowed, so that no paste is cut off. */
   characterLimit?: number;
+  /** Opens a `multiline` field several lines tall. `numberOfLines` is only a maximum on a phone. */
+  isTall?: boolean;
   error?: string | null;
   /** A button inside the field's right edge. */
   action?: ReactNode;
@@ -31,6 +33,7 @@ export function TextField({
   label,
   hidesLabel,
   characterLimit,
+  isTall,
   error,
   action,
   onFocus,
@@ -40,7 +43,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const hasLargeText = useHasLargeText();
+  const isCounterBelow = useHasLargeText() || isTall;
   const characterCount = countCharacters(props.value);
   const hasLimit = characterLimit !== undefined;
   const counter = hasLimit && (
@@ -70,7 +73,7 @@ export function TextField({
           cursorColor={colors.accent}
           selectionHandleColor={colors.accent}
           maxFontSizeMultiplier={maxTextScale}
-          style={styles.input}
+          style={[styles.input, isTall && styles.tallInput]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -82,11 +85,11 @@ export function TextField({
           {...(hasLimit && !props.multiline && wrappingProps)}
           {...props}
         />
-        {!hasLargeText && counter}
+        {!isCounterBelow && counter}
         {action}
       </Row>
       <ErrorText message={error} />
-      {hasLargeText && counter}
+      {isCounterBelow && counter}
     </Column>
   );
 }
@@ -113,6 +116,7 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  tallInput: { minHeight: 128, textAlignVertical: 'top' },
   counter: { textAlign: 'right' },
   counterAtEdge: { paddingRight: 14 },
 }));

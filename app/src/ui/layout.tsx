@@ -16,7 +16,12 @@ export const layoutStyles = StyleSheet.create({
 
 export function Column({ gap, fills, style, ...props }: LayoutProps) {
   return (
-    <View style={[gap && { gap: spacing[gap] }, fills && layoutStyles.fill, style]} {...props} />
+    <View
+      // Fabric would flatten a view that has only a role and a label, and drop both.
+      collapsable={props.role === undefined}
+      style={[gap && { gap: spacing[gap] }, fills && layoutStyles.fill, style]}
+      {...props}
+    />
   );
 }
 

@@ -1,12 +1,14 @@
 import { useEffect, useRef, type RefObject } from 'react';
-import { AccessibilityInfo, type Text } from 'react-native';
+import { AccessibilityInfo, type Text, type View } from 'react-native';
 
-/** Returns a heading's ref, and moves the screen reader to it whenever `isShown` becomes true. */
-export function useScreenReaderFocus(isShown: boolean): RefObject<Text | null> {
-  const headingRef = useRef<Text>(null);
+/** Returns an element's ref, and moves the screen reader to it whenever `isShown` becomes true. */
+export function useScreenReaderFocus<Target extends Text | View = Text>(
+  isShown: boolean,
+): RefObject<Target | null> {
+  const targetRef = useRef<Target>(null);
   useEffect(() => {
-    if (isShown && headingRef.current)
-      AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+    if (isShown && targetRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(targetRef.current, 'focus');
   }, [isShown]);
-  return headingRef;
+  return targetRef;
 }

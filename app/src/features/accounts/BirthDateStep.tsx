@@ -16,9 +16,27 @@ import { computeAge } from './computeAge';
 import { useSignOut } from './useSignOut';
 
 const dateFields = [
-  { name: 'day', label: 'Day', placeholder: 'DD', autoComplete: 'birthdate-day' },
-  { name: 'month', label: 'Month', placeholder: 'MM', autoComplete: 'birthdate-month' },
-  { name: 'year', label: 'Year', placeholder: 'YYYY', autoComplete: 'birthdate-year' },
+  {
+    name: 'day',
+    label: 'Day',
+    placeholder: 'DD',
+    autoComplete: 'birthdate-day',
+    textContentType: 'birthdateDay',
+  },
+  {
+    name: 'month',
+    label: 'Month',
+    placeholder: 'MM',
+    autoComplete: 'birthdate-month',
+    textContentType: 'birthdateMonth',
+  },
+  {
+    name: 'year',
+    label: 'Year',
+    placeholder: 'YYYY',
+    autoComplete: 'birthdate-year',
+    textContentType: 'birthdateYear',
+  },
 ] as const;
 
 const longDateFormat = new Intl.DateTimeFormat('en-GB', {

@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { useRequestCode } from './useRequestCode';
@@ -19,6 +20,7 @@ interface ContactStepProps {
 
 export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactStepProps) {
   const { notice } = useSession();
+  useAnnouncement(notice);
   const { requestCode, isRequesting, requestError } = useRequestCode(contact, onCodeSent);
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrow();

@@ -1,6 +1,5 @@
 import { formatCount } from '@pov/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { View } from 'react-native';
 import { useServerTime } from '../../api/useServerTime';
 import { useNavigation } from '../../navigation/navigation';
 import { Avatar } from '../../ui/Avatar';
@@ -30,7 +29,7 @@ export function CircleRow({ circle, chat }: ListedCircle) {
   return (
     <TouchableRow onPress={() => openScreen({ name: 'circle', circleId: circle.id })}>
       <Card gap="md" style={layoutStyles.row}>
-        <Avatar id={circle.id} name={circle.name} size={52} />
+        {!hasLargeText && <Avatar id={circle.id} name={circle.name} size={52} />}
         <Column fills gap="xs">
           <Row gap="sm">
             <Text variant="strong" numberOfLines={1} style={layoutStyles.fill}>
@@ -52,14 +51,14 @@ export function CircleRow({ circle, chat }: ListedCircle) {
               {detail}
             </Text>
             {circle.isMuted && (
-              <View role="img" aria-label="Muted">
+              <Column role="img" aria-label="Muted">
                 <Icon source={BellOff} size={16} color="muted" />
-              </View>
+              </Column>
             )}
             {unreadCount > 0 && (
-              <View role="img" aria-label={`${unreadCount} unread`}>
+              <Column role="img" aria-label={`${unreadCount} unread`}>
                 <Badge count={unreadCount} />
-              </View>
+              </Column>
             )}
           </Row>
         </Column>

@@ -6,11 +6,13 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { AdultStrangersNotice } from './AdultStrangersNotice';
 
 export function InvitationCard({ invitation }: { invitation: CircleInvitation }) {
   const { circleId, name, inviter, memberCount } = invitation;
   const { openScreen } = useNavigation();
+  const hasLargeText = useHasLargeText();
   const declining = useApiMutation('declineCircleInvitation', { invalidates: ['circles'] });
   const joining = useApiMutation('joinCircle', {
     invalidates: ['circles', 'chats'],
@@ -20,7 +22,7 @@ export function InvitationCard({ invitation }: { invitation: CircleInvitation })
   return (
     <Card gap="md" role="article" aria-label={`Invitation to ${name}`}>
       <Row gap="md">
-        <Avatar id={circleId} name={name} size={52} />
+        {!hasLargeText && <Avatar id={circleId} name={name} size={52} />}
         <Column fills gap="xs">
           <Text variant="strong">{name}</Text>
           <Text variant="caption" color="muted">

@@ -11,6 +11,7 @@ import { layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { overlayColors, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useScreenReaderFocus } from '../../ui/useScreenReaderFocus';
 import { getPhotoBadge } from './getPhotoBadge';
 import { OverlayButton } from './OverlayLabel';
 import { useCachedPhoto } from './useCachedPhoto';
@@ -20,14 +21,18 @@ interface FullPhotoProps {
   photoUrl: string;
   badge: string | undefined;
   isShown: boolean;
+  /** Takes the screen reader's focus when the viewer opens, since the viewer has no title. */
+  isInitial: boolean;
 }
 
 /** The card's copy shows at once, and offline. The full size is drawn over it when it arrives. */
-function FullPhoto({ photoUrl, badge, isShown }: FullPhotoProps) {
+function FullPhoto({ photoUrl, badge, isShown, isInitial }: FullPhotoProps) {
+  const photoRef = useScreenReaderFocus<View>(isInitial);
   const copies = [useCachedPhoto(photoUrl, 'card'), useCachedPhoto(photoUrl, 'full')];
   const hasFailed = copies.every(({ isError }) => isError);
   return (
     <View
+      ref={photoRef}
       accessible
       role="img"
       aria-label={badge ? `Photo ${badge}` : 'Photo'}
@@ -82,6 +87,7 @@ export function PhotoViewerScreen({ uris, initialIndex }: RouteParams['photoView
               photoUrl={uri}
               badge={badges[index]}
               isShown={index === shownIndex}
+              isInitial={index === initialIndex}
             />
           ))}
         </Animated.View>

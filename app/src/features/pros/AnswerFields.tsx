@@ -22,8 +22,7 @@ export function AnswerFields({ ask }: { ask: Ask }) {
       <ErrorText message={isSubmitted && verdict === null ? 'Choose your verdict.' : null} />
       <TextField
         multiline
-        numberOfLines={5}
-        textAlignVertical="top"
+        isTall
         label="Your note"
         placeholder="What works, and what would you change?"
         value={note}

@@ -17,6 +17,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { storeVote } from '../asks/askCache';
 
 const comparisons = ['Great colour', 'Goes with more', 'Classic'];
@@ -31,6 +32,14 @@ const suggestedReasons: Record<Choice, string[]> = {
 const getTypedTextAtom = memoize<(voteId: string) => PrimitiveAtom<string | null>>(() =>
   atom<string | null>(null),
 );
+
+/** `savedVote` is null while the box holds text that has not been sent. */
+function describeVisibility(savedVote: Vote | null, askerName: string): string {
+  if (!savedVote?.reason) return `Only ${askerName} sees your reason, with your name.`;
+  return savedVote.reasonState === 'hidden'
+    ? `Hidden: ${askerName} won't see this. You can rewrite it.`
+    : `Sent. Only ${askerName} sees it, with your name.`;
+}
 
 interface ReasonBoxProps {
   vote: Vote;
@@ -48,6 +57,7 @@ export function ReasonBox({ vote, askerName }: ReasonBoxProps) {
       setTypedText((currentText) => (currentText === reason ? null : currentText));
     },
   });
+  useAnnouncement(saving.data && describeVisibility(saving.data.vote, askerName));
 
   const savedText = vote.reason ?? '';
   const text = typedText ?? savedText;
@@ -61,13 +71,6 @@ export function ReasonBox({ vote, askerName }: ReasonBoxProps) {
   function sendReason(reason: string): void {
     setTypedText(reason);
     if (reasonField.isValidSync(reason)) saving.mutate({ askId: vote.askId, reason });
-  }
-
-  function describeVisibility(): string {
-    if (isEdited || !savedText) return `Only ${askerName} sees your reason, with your name.`;
-    return isUnkind
-      ? `Hidden: ${askerName} won't see this. You can rewrite it.`
-      : `Sent. Only ${askerName} sees it, with your name.`;
   }
 
   return (
@@ -103,8 +106,8 @@ export function ReasonBox({ vote, askerName }: ReasonBoxProps) {
           ))}
         </Row>
       )}
-      <Text variant="caption" color="muted" accessibilityLiveRegion="polite">
-        {describeVisibility()}
+      <Text variant="caption" color="muted">
+        {describeVisibility(isEdited ? null : vote, askerName)}
       </Text>
     </Column>
   );
