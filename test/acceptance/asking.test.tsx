@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
+  fillAskDraft,
   fillField,
   fillSignUpForm,
   pressButton,
+  pressButtons,
   pressControl,
   signInWithCode,
 } from '../app/support/actions';
@@ -102,6 +104,61 @@ test('check 9: an ask whose photo fails moderation is removed, and others never 
   expect(await screen.findByText("This isn't available anymore.")).toBeOnTheScreen();
   await pressButton('Back');
   expect(await screen.findByText('No asks yet — be the first.')).toBeOnTheScreen();
+});
+
+describe('the New ask form', () => {
+  test('the chosen audience and duration reach the stored ask', async () => {
+    const user = await world.createUser();
+    await launchApp({ user });
+    await fillAskDraft();
+
+    await pressControl('radio', '3h');
+    await pressControl('radio', 'Nearby');
+    await pressButton('Post ask');
+
+    await screen.findByRole('heading', { name: 'Your ask' });
+    expect(
+      await world.query('select audience, duration_minutes from asks where owner_id = $1', [
+        user.id,
+      ]),
+    ).toEqual([{ audience: 'nearby', duration_minutes: 180 }]);
+  });
+
+  test('an empty form shows its errors, and names the fields beside the button', async () => {
+    await launchApp({ user: await world.createUser() });
+
+    await pressButtons('New ask', 'Post ask');
+
+    expect(await screen.findByText('Write a question.')).toBeOnTheScreen();
+    expect(screen.getByText('Please check: photo, question.')).toBeOnTheScreen();
+  });
+
+  test(`a teen's audience defaults to Friends, has no Nearby and explains "Everyone"`, async () => {
+    await launchApp({ user: await world.createUser({ age: 15 }) });
+    await pressButton('New ask');
+    expect(await screen.findByRole('radio', { name: 'Friends' })).toBeChecked();
+    expect(screen.queryByRole('radio', { name: 'Nearby' })).toBeNull();
+
+    await pressControl('radio', 'Everyone');
+
+    expect(
+      screen.getByText('Everyone means other teens, your friends and people in your circles.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('discarding a draft inside "Ask this circle" keeps that audience', async () => {
+    const user = await world.createUser();
+    const circle = await world.insertCircle(user);
+    await launchApp({ user, linkPath: `/circles/${circle.id}` });
+    await pressControl('tab', 'Asks');
+    await pressButton('Ask this circle');
+    await fillField('Your question', 'Too loud?');
+
+    await pressButtons('Discard draft', 'Discard');
+
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+    expect(await screen.findByRole('radio', { name: circle.name })).toBeChecked();
+  });
 });
 
 describe('a feed of two cards', () => {

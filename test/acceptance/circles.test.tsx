@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl } from '../app/support/actions';
+import { limits } from '@pov/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressButtons, pressControl } from '../app/support/actions';
 import { setUpApp } from '../app/support/setUpApp';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import {
@@ -181,4 +182,93 @@ test('a reported message vanishes from the open chat', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+});
+
+test('an own message is deleted for everyone', async () => {
+  await sendMessage(owner, circleId, 'Wrong chat');
+  await openCircle();
+
+  await pressButtons('Wrong chat', 'Delete message', 'Delete');
+
+  await screen.findByText('No messages yet');
+  expect(await listStoredBodies()).toEqual([]);
+});
+
+test('an unsent message is discarded only after a confirmation', async () => {
+  const { device, setChatDown } = createDeviceWithChatOutage();
+  const queryMessage = () => screen.queryByText('Pockets?', { includeHiddenElements: true });
+  setChatDown(true);
+  await openCircle({ device });
+  await fillField('Message', 'Pockets?');
+  await pressButton('Send');
+  await screen.findByText('Not sent');
+
+  await pressButtons('Pockets?', 'Discard');
+  await screen.findByText('Discard this message?');
+  expect(queryMessage()).toBeOnTheScreen();
+  await pressButton('Discard');
+
+  expect(queryMessage()).not.toBeOnTheScreen();
+});
+
+test('reaching the oldest loaded message loads the next page', async () => {
+  await insertMessages(world, friend, circleId, limits.pageSize + 1);
+  await openCircle();
+  await screen.findByText(`Message ${limits.pageSize + 1}`);
+  // Without a layout, the list renders only its first rows.
+  const list = screen.UNSAFE_getByProps({ inverted: true });
+  const getOldestBody = () => list.props.data.at(-1).message.body;
+  expect(getOldestBody()).toBe('Message 2');
+  // The refetch that follows the subscription would cancel the request for the next page.
+  await sendMessage(friend, circleId, 'The socket is live');
+  await screen.findByText('The socket is live');
+
+  fireEvent(list, 'endReached');
+
+  await waitFor(() => expect(getOldestBody()).toBe('Message 1'));
+});
+
+describe('a cart item', () => {
+  beforeEach(async () => {
+    await addCartItem(world, friend, circleId, { note: 'Navy floral' });
+    await openCircle();
+    await pressControl('tab', 'Cart');
+  });
+
+  test('names who added it', async () => {
+    expect(await screen.findByText('Added by Maya')).toBeOnTheScreen();
+  });
+
+  test("is removed by the circle's owner", async () => {
+    await pressButtons('Options for Navy floral', 'Remove from cart', 'Remove');
+
+    await screen.findByText('The cart is empty');
+    expect((await friend.api.listCartItems({ circleId })).items).toEqual([]);
+  });
+});
+
+test("a new poll's durations have spoken labels", async () => {
+  await openCircle({ linkPath: `/circle-polls/${circleId}` });
+  await pressButton('New poll');
+  expect(await screen.findByHintText('1 month')).toHaveTextContent('1mo');
+});
+
+test.each([
+  ['Polls', 'New poll', 'Question'],
+  ['Cart', 'Add to cart', 'Note (optional)'],
+])('a draft from the %s tab stays in its own circle', async (tabName, buttonName, fieldLabel) => {
+  await world.insertCircle(owner, [], 'Book club');
+  await launchApp({ user: owner, linkPath: '/circles' });
+  async function openForm(circleName) {
+    await pressButton(circleName);
+    await pressControl('tab', tabName);
+    await pressButton(buttonName);
+    return screen.findByLabelText(fieldLabel);
+  }
+  fireEvent.changeText(await openForm('June wedding'), 'A surprise');
+  await pressButtons('Close', 'Back');
+
+  expect(await openForm('Book club')).toHaveDisplayValue('');
+  await pressButtons('Close', 'Back');
+  expect(await openForm('June wedding')).toHaveDisplayValue('A surprise');
 });

@@ -1,16 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import sharp from 'sharp';
 import { preparePhoto } from '../../app/src/features/photos/preparePhoto';
 import { renderUpload } from '../../app/src/features/photos/renderUpload';
 import { applyZoomStep, noZoom } from '../../app/src/features/photos/zoom';
-import { enterBirthDate, fillField, pressButton, pressControl } from '../app/support/actions';
+import { fillField, pressButton, pressButtons, pressControl } from '../app/support/actions';
 import { setAppState } from '../app/support/appState';
 import { createCheckedPhoto, measureBlockContrasts, readPixel } from '../app/support/pixels';
 import { setUpApp } from '../app/support/setUpApp';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { loadSkia } from '../fakes/loadSkia';
-import { getBirthDate } from '../support/createWorld';
 
 const { world, launchApp } = setUpApp();
 const frame = { width: 300, height: 300 };
@@ -121,6 +120,26 @@ describe('blur', () => {
     await expectBlurWithin(listUploads(device)[0], [{ x: 150, y: 65, radius: 37.5 }]);
   });
 
+  test("a cart photo's upload is blurred where the editor showed", async () => {
+    const user = await world.createUser();
+    const circle = await world.insertCircle(user);
+    const { device } = await launchApp({ user, linkPath: `/circles/${circle.id}` });
+    device.photoPicker.pickPhoto.mockResolvedValue(
+      (await createCheckedPhoto(portrait)).toString('base64'),
+    );
+    await pressControl('tab', 'Cart');
+    await pressButtons('Add to cart', 'Add a photo', 'Take a photo');
+    await tapPhoto({ x: 100, y: 60 });
+    const outlines = listOutlines();
+    await pressButton('Use photo');
+    await screen.findByText('Change photo');
+
+    await pressButton('Add to cart');
+
+    await screen.findByLabelText("Open Test User's photo");
+    await expectBlurWithin(listUploads(device)[0], outlines);
+  });
+
   test('undo removes the newest spot', async () => {
     await draftCheckedPhoto();
     await tapPhoto({ x: 100, y: 60 });
@@ -186,6 +205,19 @@ describe('processing', () => {
       expect(getLargestDifference(pixels, expectedPixels)).toBeLessThan(8);
     },
   );
+
+  test('a 4000 × 3000 photo becomes 1440 × 1080 and at most 400 KB', async () => {
+    // This much noise exceeds 400 KB at the initial JPEG quality.
+    const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
+    const image = sharp({
+      create: { width: 1000, height: 750, channels: 3, background: 'gray', noise },
+    });
+
+    const upload = await processImage(image.resize(4000, 3000, { kernel: 'nearest' }).jpeg());
+
+    expect(await sharp(upload).metadata()).toMatchObject({ width: 1440, height: 1080 });
+    expect(upload.length).toBeLessThanOrEqual(400_000);
+  });
 
   test('Display P3 is converted to sRGB', async () => {
     const upload = await processImage(
@@ -278,7 +310,19 @@ describe('the viewer', () => {
     expect(screen.queryByLabelText('Photo B')).toBeNull();
   });
 
-  test('a pinch keeps the point between the fingers still', () => {
+  test("moves the screen reader's focus to the tapped photo", async () => {
+    const [owner, user] = await world.createUsers(2);
+    await world.createAsk(owner, { kind: 'ab' });
+    await launchApp({ user });
+
+    await pressButton('Open photo B');
+
+    const [target, eventType] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
+    expect(eventType).toBe('focus');
+    expect(target).toHaveProperty('props.aria-label', 'Photo B');
+  });
+
+  test('a pinch keeps the point between the touches still', () => {
     const center = { x: 40, y: -20 };
     const zoom = applyZoomStep(noZoom, { factor: 3, from: center, to: center }, frame);
     expect(zoom).toEqual({ scale: 3, x: -80, y: 40 });
@@ -287,43 +331,5 @@ describe('the viewer', () => {
   test("a pan stops at the photo's edge", () => {
     const step = { factor: 1, from: noZoom, to: { x: 999, y: 0 } };
     expect(applyZoomStep({ ...noZoom, scale: 2 }, step, frame).x).toBe(150);
-  });
-});
-
-describe('city from location', () => {
-  async function openProfileStep(age) {
-    const account = await world.signIn();
-    const { device } = await launchApp({ user: account });
-    await enterBirthDate(getBirthDate(age));
-    await pressButton("Yes, that's right");
-    await fillField('Name', 'Robin');
-    return { account, device };
-  }
-
-  test('an adult signs up with the city, and no request holds the coordinates', async () => {
-    const { account, device } = await openProfileStep(18);
-    device.locator.getCoarseLocation.mockResolvedValue({ latitude: 40.758, longitude: -73.985 });
-
-    await pressButton('Use my location');
-    await screen.findByText('New York City, New York, United States');
-    await pressControl('checkbox', 'I accept the terms');
-    await pressButton('Create account');
-
-    await screen.findByRole('tab', { name: 'Feed' });
-    expect((await account.api.getMe()).city).toBe('New York City');
-    const payloads = device.network.requests.map(({ url, params, data }) => [url, params, data]);
-    expect(JSON.stringify(payloads)).not.toMatch(/40\.7|73\.9/);
-  });
-
-  test('a teen is not offered it', async () => {
-    await openProfileStep(17);
-    expect(screen.queryByRole('button', { name: 'Use my location' })).toBeNull();
-  });
-
-  test('a refused permission points to the list', async () => {
-    const { device } = await openProfileStep(30);
-    device.permissions.statuses.location = 'blocked';
-    await pressButton('Use my location');
-    expect(await screen.findByText(/Choose your city from the list/)).toBeOnTheScreen();
   });
 });

@@ -129,6 +129,15 @@ describe('with an open Pro request', () => {
     ]);
   });
 
+  test("the note's field opens several lines tall, with no line limit", async () => {
+    await launchApp({ user: pro, linkPath: '/pro-requests' });
+    await pressButton('Answer');
+
+    const field = await screen.findByLabelText('Your note');
+    expect(field).toHaveStyle({ minHeight: 128 });
+    expect(field).not.toHaveProp('numberOfLines');
+  });
+
   test('the Pro declines from the ask, which refunds the asker', async () => {
     await openAsk(pro, ask);
     await pressButton('Answer');

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fillField, pressButton, pressControl } from '../app/support/actions';
 import { setUpApp } from '../app/support/setUpApp';
 
@@ -6,6 +7,7 @@ const { world, launchApp } = setUpApp();
 
 const reasonLabel = 'Add a reason (optional)';
 const warning = 'Keep it about the look.';
+const sentText = 'Sent. Only Test User sees it, with your name.';
 
 /** Votes yes on a new ask in the app, which opens the reason box. */
 async function openReasonBox() {
@@ -60,6 +62,24 @@ test('one tap sends a suggested reason to the asker', async () => {
 
   await pressButton('Lovely cut');
 
-  expect(await screen.findByText(/^Sent\. /)).toBeOnTheScreen();
+  expect(await screen.findByText(sentText)).toBeOnTheScreen();
   expect((await owner.api.listReasons({ askId })).items).toMatchObject([{ reason: 'Lovely cut' }]);
+});
+
+test('a sent reason is announced to a screen reader, once', async () => {
+  await openReasonBox();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Lovely cut');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith(sentText));
+  expect(announce).toHaveBeenCalledTimes(1);
+});
+
+test('a reason of 81 characters shows the limit', async () => {
+  await openReasonBox();
+
+  await fillField(reasonLabel, 'x'.repeat(81));
+
+  expect(screen.getByText('A reason can be up to 80 characters.')).toBeOnTheScreen();
 });

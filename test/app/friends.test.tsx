@@ -54,6 +54,18 @@ describe('friends', () => {
     expect(await getRelationship(maya, user)).toBe('friend');
   });
 
+  test('a request can be declined', async () => {
+    const [user, maya] = await createUserAndMaya();
+    await maya.api.addFriend({ username: user.username });
+    await launchApp({ user, linkPath: '/friends' });
+
+    await pressControl('tab', 'Requests (1)');
+    await pressButton('Decline Maya');
+
+    await screen.findByText('No requests to answer');
+    expect(await getRelationship(user, maya)).toBe('none');
+  });
+
   test("a teen's request is sent only after the warning is confirmed", async () => {
     const [adult, teen] = await createUserAndMaya({ age: 15 });
     await launchApp({ user: teen, linkPath: `/users/${adult.username}` });
@@ -95,7 +107,8 @@ describe('friends', () => {
 
 describe('contacts', () => {
   async function openContactMatching(user, entries = []) {
-    const device = createFakeDevice();
+    // No account in these tests is from the device's country.
+    const device = { ...createFakeDevice(), getCountry: () => 'GB' };
     device.contactBook.listEntries.mockResolvedValue(entries);
     await launchApp({ user, device, linkPath: '/friends' });
     await pressButton('Find friends from contacts');
@@ -113,7 +126,7 @@ describe('contacts', () => {
     expect(device.permissions.requestPermission).toHaveBeenCalledWith('contacts');
   });
 
-  test("a national number is matched in the account's country, and can be added", async () => {
+  test("a national number is matched in the account's country, not the device's, and can be added", async () => {
     const user = await world.createUser({ contact: '+13125550150' });
     await world.createUser({ contact: '+13125550151', displayName: 'Maya' });
     await openContactMatching(user, [{ name: 'Sis', phoneNumbers: ['(312) 555-0151'] }]);
@@ -176,6 +189,18 @@ describe('links', () => {
     await signInWithCode(world, user.contact);
 
     expect(await screen.findByText(`@${maya.username} · Lisbon`)).toBeOnTheScreen();
+  });
+
+  test('a link closes an open sheet', async () => {
+    const [user, maya] = await createUserAndMaya();
+    const { device } = await launchApp({ user, linkPath: `/users/${maya.username}` });
+    await pressButton('More options');
+    await screen.findByText('Block Maya');
+
+    act(() => device.links.receiveUrl('shouldi://open/friends'));
+
+    expect(screen.queryByText('Block Maya')).not.toBeOnTheScreen();
+    expect(await screen.findByLabelText('Add by username')).toBeOnTheScreen();
   });
 
   test("a link to a friends' ask shows a stranger nothing", async () => {

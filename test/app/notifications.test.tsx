@@ -100,6 +100,25 @@ test('the permission is requested with the first ask, and not again', async () =
   expect(device.permissions.requestPermission.mock.calls).toEqual([['notifications']]);
 });
 
+test('the permission is requested once the first vote is counted, and not again', async () => {
+  const owner = await world.createUser();
+  await world.createAsk(owner);
+  await world.createAsk(owner, { kind: 'ab' });
+  const { device } = await launchApp({ user });
+  await screen.findByText('Love it');
+  device.network.setConnection('offline');
+  await pressButton('Love it');
+  await screen.findByText(/^Queued/);
+  expect(device.permissions.requestPermission).not.toHaveBeenCalled();
+
+  device.network.setConnection('online');
+  await waitForTokens([await device.push.getToken()]);
+  await pressButton('Love A');
+
+  await screen.findByLabelText('2 points');
+  expect(device.permissions.requestPermission.mock.calls).toEqual([['notifications']]);
+});
+
 test('Settings turns pushes on', async () => {
   const device = await openSettings();
   await pressButton('Push notifications');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DownloadError } from '../../app/src/device/sharing';
-import { pressButton, pressControl } from './support/actions';
+import { getBirthDate } from '../support/createWorld';
+import { enterBirthDate, fillField, pressButton, pressControl } from './support/actions';
 import { setUpApp } from './support/setUpApp';
 
 const { world, launchApp } = setUpApp();
@@ -102,4 +103,48 @@ test('a suspended user is told why, and can still export and delete', async () =
   await pressButton('Delete account');
   await confirmDeletion();
   expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
+});
+
+describe('city from location', () => {
+  async function openProfileStep(age) {
+    const account = await world.signIn();
+    const { device } = await launchApp({ user: account });
+    await enterBirthDate(getBirthDate(age));
+    await pressButton("Yes, that's right");
+    await fillField('Name', 'Robin');
+    return { account, device };
+  }
+
+  test('an adult signs up with the city, and no request holds the coordinates', async () => {
+    const { account, device } = await openProfileStep(18);
+    device.locator.getCoarseLocation.mockResolvedValue({ latitude: 40.758, longitude: -73.985 });
+
+    await pressButton('Use my location');
+    await screen.findByText('New York City, New York, United States');
+    await pressControl('checkbox', 'I accept the terms');
+    await pressButton('Create account');
+
+    await screen.findByRole('tab', { name: 'Feed' });
+    expect((await account.api.getMe()).city).toBe('New York City');
+    const payloads = device.network.requests.map(({ url, params, data }) => [url, params, data]);
+    expect(JSON.stringify(payloads)).not.toMatch(/40\.7|73\.9/);
+  });
+
+  test('a teen is not offered it', async () => {
+    await openProfileStep(17);
+    expect(screen.queryByRole('button', { name: 'Use my location' })).toBeNull();
+  });
+
+  test('a teen who edits their city is not offered it', async () => {
+    await openSettingsRow(await world.createUser({ age: 15 }), 'Name and city');
+    await screen.findByRole('button', { name: 'Lisbon' });
+    expect(screen.queryByRole('button', { name: 'Use my location' })).toBeNull();
+  });
+
+  test('a refused permission points to the list', async () => {
+    const { device } = await openProfileStep(30);
+    device.permissions.statuses.location = 'blocked';
+    await pressButton('Use my location');
+    expect(await screen.findByText(/Choose your city from the list/)).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createReportTarget } from '../support/reportTargets';
-import { fillField, pressButton } from './support/actions';
+import { fillField, pressButton, pressButtons } from './support/actions';
 import { setUpApp } from './support/setUpApp';
 
 const { world, launchApp } = setUpApp();
@@ -31,6 +31,16 @@ test.each(['Send note', 'Close'])('a typed note is saved by "%s"', async (button
   await pressButton(buttonName);
   await screen.findByText('Your note was added to the report.');
   expect(await listReports(target)).toMatchObject([{ note: 'They are my classmates' }]);
+});
+
+test('a profile is reported from its menu', async () => {
+  const target = await createReportTarget(world, 'user');
+  await launchApp({ user: target.viewer, linkPath: `/users/${target.author.username}` });
+
+  await pressButtons('More options', 'Report profile', 'Wrong age');
+
+  await screen.findByText('Thanks for telling us');
+  expect(await listReports(target)).toEqual([{ reason_code: 'wrongAge', note: null }]);
 });
 
 test('the asker reports a reason and then blocks its author', async () => {

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { suggestUsername } from '../../app/src/features/accounts/suggestUsername';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import {
@@ -6,11 +7,14 @@ import {
   fillField,
   fillSignUpForm,
   pressButton,
+  pressControl,
   signInWithCode,
 } from './support/actions';
+import { createFeedFixtures } from './support/createFeedFixtures';
 import { setUpApp } from './support/setUpApp';
 
 const { world, launchApp } = setUpApp();
+const { openFeed, queueVote, queueAsk, listVotes } = createFeedFixtures(world, launchApp);
 
 const findEmptyFeed = () => screen.findByText('No asks yet — be the first.');
 
@@ -63,6 +67,12 @@ test('a future birth date is refused on its own step', async () => {
   expect(await screen.findByText(/That can't be your birth date/)).toBeOnTheScreen();
 });
 
+test('the birth date fields offer autofill on iOS', async () => {
+  await launchApp({ user: await world.signIn() });
+  for (const label of ['Day', 'Month', 'Year'])
+    expect(await screen.findByLabelText(label)).toHaveProp('textContentType', `birthdate${label}`);
+});
+
 test('a birth date can be typed on an Arabic keypad', async () => {
   await launchApp({ user: await world.signIn() });
   await enterBirthDate('١٩٩٥-٧-٤');
@@ -113,4 +123,94 @@ test('an owner deletes an ask after confirming', async () => {
 
   await findEmptyFeed();
   expect((await user.api.listOwnAsks({})).items).toEqual([]);
+});
+
+describe('ending a session', () => {
+  async function openSignOutSheet() {
+    await pressControl('tab', 'Profile');
+    await pressButton('Settings');
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+  }
+
+  test('sign-out names what is unsent', async () => {
+    await queueAsk();
+    await pressButton('Done');
+    await pressButton('Love it');
+
+    await openSignOutSheet();
+
+    expect(
+      screen.getByText(/hasn't been sent: your ask “Too loud\?”, 1 vote\.$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('sign-out names a chat draft', async () => {
+    const user = await world.createUser();
+    await launchApp({ user, linkPath: `/circles/${(await world.insertCircle(user)).id}` });
+    await fillField('Message', 'Shall we');
+    await pressButton('Back');
+
+    await openSignOutSheet();
+
+    expect(screen.getByText(/hasn't been sent: 1 chat draft\.$/)).toBeOnTheScreen();
+  });
+
+  test('an expired session is announced to a screen reader', async () => {
+    const user = await world.createUser();
+    await user.api.signOut();
+
+    await launchApp({ user });
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Please sign in again.',
+      ),
+    );
+  });
+
+  test("sign-out erases all of the account's data, with no connection", async () => {
+    const { device } = await queueAsk();
+    await pressButton('Done');
+
+    await openSignOutSheet();
+    await pressButton('Sign out');
+
+    await screen.findByLabelText('Phone number or email');
+    expect(await device.storage.getAllKeys()).toEqual([]);
+    expect(await device.files.listFiles()).toEqual([]);
+  });
+
+  test('an offline sign-out revokes the session and the push token at a later launch', async () => {
+    const { device, network, user, killApp } = await openFeed();
+    network.setConnection('offline');
+    await openSignOutSheet();
+    await pressButton('Sign out');
+    await screen.findByLabelText('Phone number or email');
+    killApp();
+
+    network.setConnection('online');
+    await launchApp({ device });
+
+    await waitFor(() => expect(device.push.deleteToken).toHaveBeenCalled());
+    await expect(user.api.getMe()).rejects.toMatchObject({ code: 'signed_out' });
+    expect(await device.secretStore.readSecret()).toBeNull();
+  });
+
+  test("an expired session keeps the queue for that account's next sign-in", async () => {
+    const { network, user } = await queueVote();
+    const otherUser = await world.createUser();
+    await user.api.signOut();
+    network.setConnection('online');
+    await screen.findByText('Please sign in again.');
+    await signInWithCode(world, otherUser.contact);
+    await openSignOutSheet();
+    await pressButton('Sign out');
+
+    await signInWithCode(world, user.contact);
+
+    await screen.findByRole('button', { name: '1 point' });
+    expect(await listVotes(user)).toHaveLength(1);
+    expect(await listVotes(otherUser)).toEqual([]);
+  });
 });

@@ -9,6 +9,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
@@ -36,4 +40,11 @@ export async function fillSignUpForm(birthDate, displayName) {
   await fillField('Search cities', 'lisbon');
   await pressButton('Lisbon, Portugal');
   await pressControl('checkbox', 'I accept the terms');
+}
+
+/** Opens New ask, takes a photo and types the question "Too loud?". */
+export async function fillAskDraft() {
+  await pressButtons('New ask', 'Camera');
+  await screen.findByRole('button', { name: 'Add photo B' });
+  await fillField('Your question', 'Too loud?');
 }
