@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { PushEffects } from './features/notifications/PushEffects';
 import { Layer } from './navigation/Layer';
 import { activeTabAtom } from './navigation/navigation';
+import { RouteScreen } from './navigation/RouteScreen';
 import { screens } from './screens';
 import { TabBar } from './TabBar';
 import { Column } from './ui/layout';
@@ -16,14 +17,11 @@ export function MainTabs() {
   return (
     <Column fills>
       <Column fills>
-        {openedTabs.map((name) => {
-          const TabScreen = screens[name];
-          return (
-            <Layer key={name} testID={`route:${name}`} isActive={name === activeTab}>
-              <TabScreen />
-            </Layer>
-          );
-        })}
+        {openedTabs.map((name) => (
+          <Layer key={name} testID={`route:${name}`} isActive={name === activeTab}>
+            <RouteScreen screens={screens} name={name} />
+          </Layer>
+        ))}
       </Column>
       <TabBar />
       <PushEffects />

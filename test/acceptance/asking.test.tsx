@@ -224,6 +224,20 @@ describe('a feed of two cards', () => {
     expect(countRenders(screen.root)).toBe(1);
   });
 
+  test('a change of tab does not re-render a tab that stays hidden', async () => {
+    await openFeed();
+    await pressControl('tab', 'Profile');
+    const profileRow = await screen.findByRole('button', { name: 'My asks' });
+    await pressControl('tab', 'Alerts');
+    const feedTab = screen.getByRole('tab', { name: 'Feed' });
+    await screen.findByText('Nothing yet');
+    const countRenders = startCountingRenders();
+
+    fireEvent.press(feedTab);
+
+    expect(countRenders(profileRow)).toBe(0);
+  });
+
   test('a second tap on another tab does not restart the feed', async () => {
     const { network } = await openFeed();
 

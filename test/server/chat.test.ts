@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { beginTransaction } from '../support/beginTransaction';
-import { insertMessage, listMessages } from '../../app/src/features/chat/messagePages';
+import { listPageItems } from '../../app/src/api/pages';
+import { insertMessage } from '../../app/src/features/chat/messagePages';
 import { abusiveText, insertMessages, listNotifications, sendMessage } from '../support/circles';
 import { setUpWorld } from '../support/setUpWorld';
 
@@ -99,7 +100,7 @@ test("the phone's pages hold each message once and in order, however they arrive
       const messages = positions.map((position) => ({ id: `id-${position}`, position }));
       const room = messages.reduce(insertMessage, emptyRoom);
       const expected = [...new Set(positions)].sort((first, second) => second - first);
-      expect(listMessages(room).map(({ position }) => position)).toEqual(expected);
+      expect(listPageItems(room).map(({ position }) => position)).toEqual(expected);
     }),
     { seed: 1 },
   );

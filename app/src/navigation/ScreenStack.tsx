@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   Animated,
   PanResponder,
@@ -14,7 +14,8 @@ import { spacing } from '../ui/theme';
 import { useBackButton } from '../ui/useBackButton';
 import { Layer } from './Layer';
 import { activeTabAtom, stackAtom, useNavigation } from './navigation';
-import type { Route, Screens } from './routes';
+import type { Screens } from './routes';
+import { RouteScreen } from './RouteScreen';
 
 const edgeWidth = 28;
 const swipeStartDistance = 8;
@@ -70,21 +71,18 @@ export function ScreenStack({ screens, children }: { screens: Screens; children:
       <Layer isActive={stack.length === 0} staysVisible={stack.length === 1}>
         {children}
       </Layer>
-      {stack.map((route, index) => {
-        const Screen = screens[route.name] as ComponentType<Route>;
-        return (
-          <Layer
-            key={`${index}:${JSON.stringify(route)}`}
-            testID={`route:${route.name}`}
-            isActive={index === stack.length - 1}
-            staysVisible={index === stack.length - 2}
-          >
-            <SlidingScreen>
-              <Screen {...route} />
-            </SlidingScreen>
-          </Layer>
-        );
-      })}
+      {stack.map((route, index) => (
+        <Layer
+          key={`${index}:${JSON.stringify(route)}`}
+          testID={`route:${route.name}`}
+          isActive={index === stack.length - 1}
+          staysVisible={index === stack.length - 2}
+        >
+          <SlidingScreen>
+            <RouteScreen screens={screens} {...route} />
+          </SlidingScreen>
+        </Layer>
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -11,11 +12,12 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ source: Glyph, size = 20, color = 'text' }: IconProps) {
+/** Memoized, since each of a glyph's paths is a native view. */
+export const Icon = memo(function Icon({ source: Glyph, size = 20, color = 'text' }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -3,15 +3,9 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useApi } from '../../api/ApiContext';
 import { useLiveEvents } from '../../api/live';
-import { keepFirstPages } from '../../api/pages';
+import { keepFirstPages, listPageItems } from '../../api/pages';
 import { buildQueryKey, invalidateResource, useApiPages } from '../../api/queries';
-import {
-  insertMessage,
-  listMessages,
-  removeMessage,
-  replaceMessage,
-  type MessagePages,
-} from './messagePages';
+import { insertMessage, removeMessage, replaceMessage, type MessagePages } from './messagePages';
 
 /** `updatePages` must be idempotent: it runs again after a fetch in flight, which overwrites it. */
 function updateRoom(
@@ -47,7 +41,7 @@ export function useMessages(circleId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const query = useApiPages('listMessages', { circleId });
-  const messages = useMemo(() => listMessages(query.data), [query.data]);
+  const messages = useMemo(() => listPageItems(query.data), [query.data]);
 
   useLiveEvents((event) => {
     if (event.type === 'message.received' && event.message.circleId === circleId) {

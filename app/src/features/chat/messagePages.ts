@@ -6,8 +6,6 @@ import { listPageItems } from '../../api/pages';
 /** The loaded part of a room, newest message first. */
 export type MessagePages = InfiniteData<Page<ChatMessage>>;
 
-export const listMessages = listPageItems<ChatMessage>;
-
 /** A refetch loads as many pages as are cached, so each must stay at the server's page size. */
 function buildPages(messages: ChatMessage[], olderCursor: string | null): MessagePages {
   const groups = messages.length > 0 ? chunk(messages, limits.pageSize) : [[]];
@@ -24,7 +22,7 @@ function getOlderCursor({ pages }: MessagePages): string | null {
 
 /** Ignores a message that is already loaded, or that belongs to a page which is not. */
 export function insertMessage(data: MessagePages, message: ChatMessage): MessagePages {
-  const messages = listMessages(data);
+  const messages = listPageItems(data);
   const olderCursor = getOlderCursor(data);
   const isOnOlderPage = olderCursor !== null && message.position < Number(olderCursor);
   if (isOnOlderPage || messages.some(({ id }) => id === message.id)) return data;
@@ -32,11 +30,11 @@ export function insertMessage(data: MessagePages, message: ChatMessage): Message
 }
 
 export function replaceMessage(data: MessagePages, message: ChatMessage): MessagePages {
-  const messages = listMessages(data).map((other) => (other.id === message.id ? message : other));
+  const messages = listPageItems(data).map((other) => (other.id === message.id ? message : other));
   return buildPages(messages, getOlderCursor(data));
 }
 
 export function removeMessage(data: MessagePages, messageId: string): MessagePages {
-  const messages = listMessages(data).filter(({ id }) => id !== messageId);
+  const messages = listPageItems(data).filter(({ id }) => id !== messageId);
   return buildPages(messages, getOlderCursor(data));
 }

@@ -57,7 +57,7 @@ begin
         or user_id in (select user_id from circle_invites where circle_id = p_delivery.subject_id)));
 end $$;
 
--- A held milestone or chat push gives way to a newer one about the same ask or circle.
+-- A held milestone or chat push is replaced by a newer one about the same ask or circle.
 create function is_push_superseded(p_delivery push_deliveries) returns boolean
 language plpgsql stable as $$
 declare
