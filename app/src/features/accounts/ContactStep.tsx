@@ -27,26 +27,30 @@ export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactSte
   const hasMessage = Boolean(requestError ?? notice);
   const hasRoomForArt = !hasLargeText && !(isNarrow && hasMessage);
 
-  const form = (
+  const contactField = (
+    <TextField
+      label="Phone number or email"
+      value={contact}
+      onChangeText={onChangeContact}
+      onSubmitEditing={requestCode}
+      error={requestError}
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="username"
+      autoCorrect={false}
+      enterKeyHint="send"
+    />
+  );
+  // Under large text the field scrolls, since a footer that holds it would not fit above the keyboard.
+  const footer = (
     <>
-      <TextField
-        label="Phone number or email"
-        value={contact}
-        onChangeText={onChangeContact}
-        onSubmitEditing={requestCode}
-        error={requestError}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="username"
-        autoCorrect={false}
-        enterKeyHint="send"
-      />
+      {!hasLargeText && contactField}
       <Button label="Send me a code" isBusy={isRequesting} onPress={requestCode} />
     </>
   );
 
   return (
-    <Screen kind="root" title={appName} footer={form}>
+    <Screen kind="root" title={appName} footer={footer}>
       <ScrollBody>
         {notice !== undefined && (
           <Card>
@@ -60,11 +64,14 @@ export function ContactStep({ contact, onChangeContact, onCodeSent }: ContactSte
           <Text variant="title" isCentered>
             Ask before you buy
           </Text>
-          <Text color="muted" isCentered>
-            Snap it, ask, and get true counts and kind reasons while you're still in the fitting
-            room.
-          </Text>
+          {!hasLargeText && (
+            <Text color="muted" isCentered>
+              Snap it, ask, and get true counts and kind reasons while you're still in the fitting
+              room.
+            </Text>
+          )}
         </Column>
+        {hasLargeText && contactField}
       </ScrollBody>
     </Screen>
   );

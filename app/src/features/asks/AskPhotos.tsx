@@ -10,7 +10,12 @@ import { computePhotoLayout } from './computePhotoLayout';
 
 const sides = ['a', 'b'] as const;
 /** What a feed's bars, a card's header and its split need, so that they fit with the photo. */
-const reservedHeight = 385;
+function getReservedHeight(fontScale: number): number {
+  const fixedHeight = 225;
+  const textHeight = 160;
+  return fixedHeight + textHeight * fontScale;
+}
+
 const minAvailableHeight = 200;
 
 interface AskPhotosProps {
@@ -26,7 +31,8 @@ export function AskPhotos({ ask, width, maxHeight }: AskPhotosProps) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const photoUrls = ask.photoBUrl ? [ask.photoAUrl, ask.photoBUrl] : [ask.photoAUrl];
-  const availableHeight = window.height - insets.top - insets.bottom - reservedHeight;
+  const availableHeight =
+    window.height - insets.top - insets.bottom - getReservedHeight(window.fontScale);
   const { isStacked, photoHeight } = computePhotoLayout({
     photoCount: photoUrls.length,
     aspectRatio: ask.photoAspectRatio,
