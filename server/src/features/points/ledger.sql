@@ -1,4 +1,4 @@
--- The only writer of `balances.points`, which therefore equals the ledger's sum. Returns the balance.
+-- Returns the balance. Only this and `award_vote` write `balances.points`, each with its ledger entry.
 create function add_points(p_user_id uuid, p_delta integer, p_reason text, p_ref_id uuid)
 returns integer language plpgsql as $$
 declare

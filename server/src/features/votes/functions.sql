@@ -77,23 +77,38 @@ begin
   return tally;
 end $$;
 
--- Counts the vote for its voter and pays it, up to the cap of the UTC day. Returns the balance.
+create function get_utc_date() returns date language sql stable return now() at time zone 'UTC';
+
+create function count_votes_today(p_balance balances) returns integer language sql stable as $$
+  select case when p_balance.vote_day = get_utc_date() then p_balance.vote_day_count else 0 end;
+$$;
+
+-- What the day's vote number `p_vote_number` earns: nothing beyond the cap.
+create function get_vote_points(p_vote_number integer) returns integer language sql immutable as $$
+  select case
+    when p_vote_number * get_limit('votePoints') <= get_limit('dailyVotePoints') then get_limit('votePoints')
+    else 0
+  end;
+$$;
+
+-- Counts the vote for its voter and pays it. Returns the balance. `add_points` would write the row twice.
 create function award_vote(p_vote votes) returns integer language plpgsql as $$
 declare
-  today date := now() at time zone 'UTC';
   balance balances;
 begin
   update balances set
     votes_cast = votes_cast + 1,
-    vote_day = today,
-    vote_day_count = case when vote_day = today then vote_day_count + 1 else 1 end
+    vote_day = get_utc_date(),
+    vote_day_count = count_votes_today(balances) + 1,
+    points = points + get_vote_points(count_votes_today(balances) + 1)
   where user_id = p_vote.voter_id
   returning * into balance;
 
-  if balance.vote_day_count * get_limit('votePoints') > get_limit('dailyVotePoints') then
-    return balance.points;
+  if get_vote_points(balance.vote_day_count) > 0 then
+    insert into point_transactions (user_id, delta, reason, ref_id)
+    values (p_vote.voter_id, get_vote_points(balance.vote_day_count), 'vote', p_vote.id);
   end if;
-  return add_points(p_vote.voter_id, get_limit('votePoints'), 'vote', p_vote.id);
+  return balance.points;
 end $$;
 
 create function set_reason(p_ask_id uuid, p_reason text, p_reason_state text) returns json
