@@ -1,6 +1,7 @@
 export * from './ApiError';
 export * from './core/endpoint';
 export * from './core/fields';
+export * from './core/getValidationMessage';
 export * from './createApiClient';
 export * from './describeSignInError';
 export * from './features/accounts';

@@ -1,5 +1,6 @@
 import {
   countCharacters,
+  getValidationMessage,
   reasonCodeLabels,
   reasonCodes,
   webReportLimits,
@@ -10,13 +11,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { describeError, signedOutApi } from '../shared/api';
-import { getFieldError } from '../shared/getFieldError';
 import { TextField } from '../shared/TextField';
 import { ErrorText } from './parts';
 
 type Report = Input<'createWebReport'>;
 
 const textFieldNames = ['subject', 'description'] as const;
+
+function getFieldError(report: object, name: (typeof textFieldNames)[number]): string | null {
+  return getValidationMessage(webReportSchema.pick([name]), report);
+}
 
 export function ReportForm({ onReported }: { onReported: (caseNumber: string) => void }) {
   const formRef = useRef<HTMLFormElement>(null);
@@ -36,14 +40,12 @@ export function ReportForm({ onReported }: { onReported: (caseNumber: string) =>
 
   function submitReport() {
     setShowsErrors(true);
-    const invalidName = textFieldNames.find((name) => getFieldError(webReportSchema, report, name));
+    const invalidName = textFieldNames.find((name) => getFieldError(report, name));
     if (invalidName) formRef.current?.querySelector<HTMLElement>(`[name=${invalidName}]`)?.focus();
     else submission.mutate();
   }
 
-  const descriptionError = showsErrors
-    ? getFieldError(webReportSchema, report, 'description')
-    : null;
+  const descriptionError = showsErrors ? getFieldError(report, 'description') : null;
   return (
     <form
       ref={formRef}
@@ -61,7 +63,7 @@ export function ReportForm({ onReported }: { onReported: (caseNumber: string) =>
         autoComplete="off"
         spellCheck={false}
         value={report.subject}
-        error={showsErrors ? getFieldError(webReportSchema, report, 'subject') : null}
+        error={showsErrors ? getFieldError(report, 'subject') : null}
         onChange={(event) => updateReport({ subject: event.target.value })}
       />
       <fieldset className="choices">

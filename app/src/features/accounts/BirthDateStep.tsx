@@ -1,4 +1,10 @@
-import { birthDateField, errors, limits, normalizeDigits } from '@pov/contract';
+import {
+  birthDateField,
+  errors,
+  getValidationMessage,
+  limits,
+  normalizeDigits,
+} from '@pov/contract';
 import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +13,6 @@ import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { useShowConfirmation } from '../../ui/dialogs';
 import { ErrorText } from '../../ui/ErrorText';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';

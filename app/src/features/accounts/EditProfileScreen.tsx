@@ -1,11 +1,10 @@
-import { displayNameField, limits, type CityOption } from '@pov/contract';
+import { displayNameField, getValidationMessage, limits, type CityOption } from '@pov/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { atom, useAtom } from 'jotai';
 import { useApiMutation } from '../../api/queries';
 import { useNavigation } from '../../navigation/navigation';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/Toast';
 import { CityField } from './CityField';

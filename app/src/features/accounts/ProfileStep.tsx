@@ -1,4 +1,11 @@
-import { endpoints, errors, hasErrorCode, limits, type CityOption } from '@pov/contract';
+import {
+  endpoints,
+  errors,
+  getValidationMessage,
+  hasErrorCode,
+  limits,
+  type CityOption,
+} from '@pov/contract';
 import { randomInt } from 'es-toolkit';
 import { atom, useAtom } from 'jotai';
 import { useState } from 'react';
@@ -6,7 +13,6 @@ import { useServerConnection } from '../../api/ApiContext';
 import { Screen, ScrollBody } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { InvalidFieldsHint } from '../../ui/InvalidFieldsHint';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';

@@ -1,11 +1,10 @@
-import { countCharacters, limits, messageBodyField } from '@pov/contract';
+import { countCharacters, getValidationMessage, limits, messageBodyField } from '@pov/contract';
 import { useSetAtom } from 'jotai';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';

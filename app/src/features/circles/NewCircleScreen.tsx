@@ -1,4 +1,11 @@
-import { circleNameField, errors, hasErrorCode, limits, type Profile } from '@pov/contract';
+import {
+  circleNameField,
+  errors,
+  getValidationMessage,
+  hasErrorCode,
+  limits,
+  type Profile,
+} from '@pov/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
 import { useAtom } from 'jotai';
@@ -12,7 +19,6 @@ import { useDevice } from '../../device/DeviceContext';
 import { useNavigation } from '../../navigation/navigation';
 import { Screen } from '../../navigation/Screen';
 import { Button } from '../../ui/Button';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Icon } from '../../ui/Icon';
 import { InvalidFieldsHint } from '../../ui/InvalidFieldsHint';
 import { Column, Row } from '../../ui/layout';

@@ -1,10 +1,9 @@
-import { usernameField } from '@pov/contract';
+import { getValidationMessage, usernameField } from '@pov/contract';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/describeError';
 import { Button } from '../../ui/Button';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 import { spacing } from '../../ui/theme';

@@ -1,10 +1,9 @@
-import { limits, reportNoteField, type ReasonCode } from '@pov/contract';
+import { getValidationMessage, limits, reportNoteField, type ReasonCode } from '@pov/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/Button';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { Notice } from '../../ui/Notice';
 import { useSheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';

@@ -1,6 +1,11 @@
-import { isKindReason, proNoteField, unkindReasonWarning, type Choice } from '@pov/contract';
+import {
+  getValidationMessage,
+  isKindReason,
+  proNoteField,
+  unkindReasonWarning,
+  type Choice,
+} from '@pov/contract';
 import { atom, useAtom } from 'jotai';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 
 interface AnswerDraft {
   verdict: Choice | null;

@@ -1,4 +1,5 @@
 import {
+  getValidationMessage,
   isKindReason,
   limits,
   reasonField,
@@ -12,7 +13,6 @@ import { atom, useAtom, type PrimitiveAtom } from 'jotai';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useApiMutation } from '../../api/queries';
 import { Chip } from '../../ui/Chip';
-import { getValidationMessage } from '../../ui/getValidationMessage';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';

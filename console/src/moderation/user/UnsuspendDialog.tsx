@@ -1,8 +1,9 @@
-import { endpoints, limits } from '@pov/contract';
+import { endpoints, getValidationMessage, limits } from '@pov/contract';
 import { useState } from 'react';
-import { getFieldError } from '../../shared/getFieldError';
 import { TextField } from '../../shared/TextField';
 import { Dialog } from '../ui/Dialog';
+
+const noteSchema = endpoints.changeSuspension.input.pick(['action', 'note']);
 
 interface UnsuspendDialogProps {
   username: string;
@@ -13,11 +14,7 @@ interface UnsuspendDialogProps {
 export function UnsuspendDialog({ username, onSubmit, onClose }: UnsuspendDialogProps) {
   const [note, setNote] = useState('');
   const [showsError, setShowsError] = useState(false);
-  const error = getFieldError(
-    endpoints.changeSuspension.input,
-    { action: 'unsuspend', note },
-    'note',
-  );
+  const error = getValidationMessage(noteSchema, { action: 'unsuspend', note });
 
   function submitNote(): void {
     if (error) return setShowsError(true);

@@ -1,4 +1,4 @@
-import { durations, limits, questionField } from '@pov/contract';
+import { durations, getValidationMessage, limits, questionField } from '@pov/contract';
 import { capitalize } from 'es-toolkit';
 import { useAtomValue, useStore } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,7 +7,6 @@ import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
 import { useShowConfirmation } from '../../../ui/dialogs';
 import { ErrorText } from '../../../ui/ErrorText';
-import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { IconButton } from '../../../ui/IconButton';
 import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { Column } from '../../../ui/layout';

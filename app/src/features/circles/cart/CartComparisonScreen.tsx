@@ -1,4 +1,11 @@
-import { durations, limits, questionField, type CartItem, type Duration } from '@pov/contract';
+import {
+  durations,
+  getValidationMessage,
+  limits,
+  questionField,
+  type CartItem,
+  type Duration,
+} from '@pov/contract';
 import { useMutation } from '@tanstack/react-query';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
@@ -9,7 +16,6 @@ import type { RouteParams } from '../../../navigation/routes';
 import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
-import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { Column, Row } from '../../../ui/layout';
 import { EmptyState, QueryView } from '../../../ui/states';
 import { Text } from '../../../ui/Text';

@@ -1,4 +1,4 @@
-import { cartNoteField, limits } from '@pov/contract';
+import { cartNoteField, getValidationMessage, limits } from '@pov/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { toByteArray } from 'base64-js';
 import { memoize } from 'es-toolkit';
@@ -13,7 +13,6 @@ import { useNavigation } from '../../../navigation/navigation';
 import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
-import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { Icon } from '../../../ui/Icon';
 import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { Text } from '../../../ui/Text';

@@ -1,4 +1,5 @@
 import {
+  getValidationMessage,
   limits,
   pollDurations,
   pollOptionField,
@@ -17,7 +18,6 @@ import { useNavigation } from '../../../navigation/navigation';
 import { Screen, ScrollBody } from '../../../navigation/Screen';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
-import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { IconButton } from '../../../ui/IconButton';
 import { InvalidFieldsHint } from '../../../ui/InvalidFieldsHint';
 import { TextField } from '../../../ui/TextField';

@@ -1,8 +1,7 @@
-import { circleNameField, limits, type Circle } from '@pov/contract';
+import { circleNameField, getValidationMessage, limits, type Circle } from '@pov/contract';
 import { useState } from 'react';
 import { useApiMutation } from '../../../api/queries';
 import { Button } from '../../../ui/Button';
-import { getValidationMessage } from '../../../ui/getValidationMessage';
 import { useSheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 
